@@ -1,0 +1,3 @@
+import { defineEndpoints } from '../api/endpoint';
+
+export const marketEndpoints = defineEndpoints({});

@@ -1,0 +1,1 @@
+export const SHARES_PER_LOT = 1000;
