@@ -1,0 +1,3 @@
+import type { ServerServices } from '../services';
+
+export async function registerAccountJobs(_services: ServerServices): Promise<void> {}

@@ -1,0 +1,3 @@
+import type { ServerServices } from '../services';
+
+export async function registerIngestJobs(_services: ServerServices): Promise<void> {}

@@ -1,0 +1,3 @@
+import type { ServerServices } from '../services';
+
+export async function registerPlanJobs(_services: ServerServices): Promise<void> {}

@@ -1,0 +1,3 @@
+import type { ServerServices } from '../services';
+
+export async function registerPushJobs(_services: ServerServices): Promise<void> {}

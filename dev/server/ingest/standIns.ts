@@ -1,0 +1,11 @@
+import type { IngestOptions } from '@sanwen/backend/ingest/options';
+import type { BaseServices } from '@sanwen/backend/services';
+import type { Router } from 'express';
+
+/** Mounts this area's stand-ins on `devRouter` (served under /dev) and returns options that use them. */
+export async function createIngestStandIns(
+  _devRouter: Router,
+  _services: BaseServices,
+): Promise<IngestOptions> {
+  return {};
+}
