@@ -28,7 +28,7 @@ export async function createSession(
 ): Promise<string> {
   const token = generateToken();
   await database.query(
-    'INSERT INTO sessions (token_hash, user_id, created_at, expires_at) VALUES ($1, $2, $3, $4)',
+    'INSERT INTO sessions (token_hash, user_id, signed_in_at, expires_at) VALUES ($1, $2, $3, $4)',
     [hashToken(token), userId, now, new Date(now.getTime() + SESSION_LIFETIME_MS)],
   );
   return token;
@@ -41,7 +41,7 @@ export async function findSession(
 ): Promise<Session | undefined> {
   const result = await database.query<Session>({
     name: 'find-session',
-    text: `SELECT sessions.user_id AS "userId", sessions.created_at AS "signedInAt",
+    text: `SELECT sessions.user_id AS "userId", sessions.signed_in_at AS "signedInAt",
                   coalesce(best.tier::text, 'free') AS tier, best.expires_at AS "tierExpiresAt"
            FROM sessions
            LEFT JOIN LATERAL (
@@ -53,4 +53,19 @@ export async function findSession(
     values: [hashToken(token), now],
   });
   return result.rows[0];
+}
+
+export async function markSessionFresh(
+  database: Queryable,
+  token: string,
+  now: Date,
+): Promise<void> {
+  await database.query('UPDATE sessions SET signed_in_at = $2 WHERE token_hash = $1', [
+    hashToken(token),
+    now,
+  ]);
+}
+
+export async function deleteSession(database: Queryable, token: string): Promise<void> {
+  await database.query('DELETE FROM sessions WHERE token_hash = $1', [hashToken(token)]);
 }

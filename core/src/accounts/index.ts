@@ -1,1 +1,5 @@
+export * from './account';
+export * from './contactEmail';
 export * from './endpoints';
+export * from './signIn';
+export * from './webAuthn';
