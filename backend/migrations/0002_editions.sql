@@ -21,3 +21,16 @@ CREATE TABLE edition_documents (
   PRIMARY KEY (edition_id, key)
 );
 ALTER TABLE edition_documents ALTER gzipped_json SET STORAGE EXTERNAL;
+
+-- Each security's page in its three cuts.
+CREATE TABLE stock_pages (
+  edition_id integer REFERENCES editions ON DELETE CASCADE,
+  code text COLLATE "C",
+  header jsonb NOT NULL,
+  free_gzipped_json bytea NOT NULL,
+  paid_gzipped_json bytea NOT NULL,
+  PRIMARY KEY (edition_id, code)
+);
+ALTER TABLE stock_pages
+  ALTER free_gzipped_json SET STORAGE EXTERNAL,
+  ALTER paid_gzipped_json SET STORAGE EXTERNAL;

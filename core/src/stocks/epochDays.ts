@@ -1,0 +1,27 @@
+import { DAY_MS, type IsoDate } from '../dates';
+
+/** Days since 1970-01-01. Long series hold these in place of date strings. */
+export type EpochDay = number;
+
+export function toEpochDay(date: IsoDate): EpochDay {
+  return Date.parse(date) / DAY_MS;
+}
+
+export function fromEpochDay(day: EpochDay): IsoDate {
+  return new Date(day * DAY_MS).toISOString().slice(0, 10);
+}
+
+/** Returns the first day followed by each day's difference from the one before. */
+export function encodeDayDeltas(days: readonly EpochDay[]): number[] {
+  return days.map((day, index) => day - (days[index - 1] ?? 0));
+}
+
+export function decodeDayDeltas(dayDeltas: readonly number[]): EpochDay[] {
+  let day = 0;
+  return dayDeltas.map((delta) => (day += delta));
+}
+
+/** Returns the dates of a series' `dayDeltas` column. */
+export function decodeDates(dayDeltas: readonly number[]): IsoDate[] {
+  return decodeDayDeltas(dayDeltas).map(fromEpochDay);
+}
