@@ -50,3 +50,17 @@ export const KEY_FIELDS = {
 export function toSnakeCase(name: string): string {
   return name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
 }
+
+/** Converts a column name to its field name. */
+export function toCamelCase(name: string): string {
+  return name.replace(/_([a-z])/g, (_match, letter: string) => letter.toUpperCase());
+}
+
+export function getRelationName(table: HistoryTable): string {
+  return `history.${toSnakeCase(table)}`;
+}
+
+/** Returns the SQL column list for `fields`, each qualified by `alias` if one is given. */
+export function listColumns(fields: readonly string[], alias?: string): string {
+  return fields.map((field) => (alias ? `${alias}.` : '') + toSnakeCase(field)).join(', ');
+}
