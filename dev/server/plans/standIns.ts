@@ -1,11 +1,23 @@
 import type { PlanOptions } from '@sanwen/backend/plans/options';
 import type { BaseServices } from '@sanwen/backend/services';
 import type { Router } from 'express';
+import { createAppStoreStandIn } from './appStoreStandIn';
+import { createGooglePlayStandIn } from './googlePlayStandIn';
+import { createStorefrontRouter } from './storefront';
 
-/** Mounts this area's stand-ins on `devRouter` (served under /dev) and returns options that use them. */
+/** Mounts both stand-in stores on `devRouter` (served under /dev) and returns options that use them. */
 export async function createPlanStandIns(
-  _devRouter: Router,
-  _services: BaseServices,
+  devRouter: Router,
+  services: BaseServices,
 ): Promise<PlanOptions> {
-  return {};
+  const [appStore, googlePlay] = await Promise.all([
+    createAppStoreStandIn(devRouter, services),
+    createGooglePlayStandIn(devRouter, services),
+  ]);
+  devRouter.use('/storefronts/app_store', createStorefrontRouter('app_store', appStore, services));
+  devRouter.use(
+    '/storefronts/google_play',
+    createStorefrontRouter('google_play', googlePlay, services),
+  );
+  return { appStore: appStore.options, googlePlay: googlePlay.options, sandboxUserIds: [] };
 }
