@@ -15,3 +15,15 @@ export * from './schemas/verdictSections';
 export * from './snapshot';
 export * from './stockHistory';
 export * from './thresholds';
+export { dropFilingsDueAfter, truncateHistory } from './asOf';
+export * from './assessment';
+export {
+  alignFlows,
+  computeFlowStreak,
+  type DailyFlows,
+  mapInvestors,
+  sumFlowWindow,
+} from './institutions/dailyFlows';
+export { buildPeerGroup, type PeerGroup } from './peers';
+export { adjustDividends, type AdjustedDividend, computeReferencePrice } from './prices/adjustment';
+export { getDisplayPercentile, getValuationVerdict } from './valuation/percentile';

@@ -1,4 +1,4 @@
-import type { IsoDate } from '../dates';
+import type { EditionStamp } from '../api/commonSchemas';
 import type { Market, SecurityKind } from '../history';
 import type { EpochDay } from './epochDays';
 
@@ -15,8 +15,7 @@ export interface BoardCoverage {
 }
 
 /** What a security's figures need to know about the whole market. */
-export interface MarketContext {
-  asOf: IsoDate;
+export interface MarketContext extends EditionStamp {
   /** Every trading day on record, as ascending epoch days. The last one is `asOf`. */
   tradingDays: Int32Array;
   boards: Record<Market, BoardCoverage>;

@@ -1,17 +1,37 @@
-import type { Dividend } from '../history';
+import { createAbsentSection } from './absence';
+import { assessStock, type StockAssessment } from './assessment';
+import { fromEpochDay } from './epochDays';
 import type { StockHeader } from './header';
-import type { FreeStockPage, TechnicalFields } from './schemas/page';
-import type { FlowStreak, InvestorNets } from './schemas/verdictSections';
-import type { BarColumns } from './stockHistory';
-import type { Investor } from './thresholds';
-
-export interface AdjustedDividend extends Dividend {
-  /** Per share of today: `cashPerShare` × the factors of the share events since. */
-  adjustedCashPerShare: number;
-}
+import { sumFlowWindow } from './institutions/dailyFlows';
+import { buildInstitutionsSection } from './institutions/institutions';
+import type { MarketContext } from './marketContext';
+import { computeChangePct, getLastValue, toFigure } from './numbers';
+import { buildPeersSection, type PeerGroup } from './peers';
+import {
+  adjustBars,
+  type AdjustedDividend,
+  adjustDividends,
+  computeMarketCap,
+  computeReferencePrice,
+  listEffectiveEvents,
+} from './prices/adjustment';
+import { findUnexplainedJumps } from './prices/jumps';
+import { buildPriceSection } from './prices/priceChart';
+import { computePriceMapFields } from './prices/priceMap';
+import { computeTechnicalFields } from './prices/technicals';
+import { computeTenYearFields } from './prices/tenYear';
+import { findTradingRange } from './prices/tradingRange';
+import { buildYearlyReturnsSection } from './prices/yearlyReturns';
+import { buildRevenueSection } from './revenue';
+import type { FreeStockPage, PaidStockPage, TechnicalFields } from './schemas/page';
+import type { InvestorNets } from './schemas/verdictSections';
+import { getTradingStatus } from './status';
+import type { BarColumns, StockHistory } from './stockHistory';
+import { TEN_YEAR_TRADING_DAYS } from './thresholds';
+import { buildValuationSection } from './valuation/valuation';
 
 /** Everything that is computed from one security's history. */
-export interface StockSnapshot {
+export interface StockSnapshot extends Pick<StockAssessment, 'dailyFlows' | 'streaks'> {
   header: StockHeader;
   page: FreeStockPage;
   technicalFields: TechnicalFields;
@@ -23,5 +43,99 @@ export interface StockSnapshot {
   adjustedDividends: AdjustedDividend[];
   /** Net shares by window length. Null when the window is incomplete or does not apply. */
   flowWindows: Record<1 | 5 | 20 | 60, InvestorNets | null>;
-  streaks: Record<Investor, FlowStreak> | null;
+}
+
+/** `history` must hold nothing later than `market.asOf`; see `truncateHistory`. */
+export function computeSnapshot(history: StockHistory, market: MarketContext): StockSnapshot {
+  const assessment = assessStock(history, market);
+  const { currentPe, dailyFlows, health } = assessment;
+  const header = buildHeader(history, market, assessment);
+  const bars = adjustBars(history);
+  const dividends = adjustDividends(history);
+  const jumps = findUnexplainedJumps(history, market);
+  const tenYearRange = findTradingRange(bars, market, TEN_YEAR_TRADING_DAYS);
+
+  const page: FreeStockPage = {
+    ...header,
+    marketCap: computeMarketCap(history),
+    pePercentile: assessment.pePercentile,
+    healthChecks: assessment.healthChecks,
+    inst5: sumFlowWindow(dailyFlows, 5),
+    inst20: sumFlowWindow(dailyFlows, 20),
+    inst60: sumFlowWindow(dailyFlows, 60),
+    ...computeTenYearFields(bars, tenYearRange, jumps),
+    ...computePriceMapFields(bars, market, jumps),
+    price:
+      bars.days.length === 0
+        ? createAbsentSection('no_prices')
+        : buildPriceSection({ bars, events: listEffectiveEvents(history), jumps, tenYearRange }),
+    valuation: buildValuationSection(history, market, currentPe),
+    institutions: buildInstitutionsSection(history, market, dailyFlows),
+    health,
+    revenue: buildRevenueSection(history),
+    yearlyReturns: buildYearlyReturnsSection({
+      security: history.security,
+      market,
+      bars,
+      dividends,
+      jumps,
+    }),
+  };
+  const roeCheck = health.isAvailable
+    ? health.checks.find((check) => check.id === 'roe')
+    : undefined;
+  return {
+    header,
+    page,
+    technicalFields: computeTechnicalFields(bars, jumps),
+    marketCap: page.marketCap,
+    pe: toFigure(currentPe.pe),
+    roePct: roeCheck?.value ?? null,
+    adjustedBars: bars,
+    adjustedDividends: dividends,
+    dailyFlows,
+    flowWindows: {
+      1: sumFlowWindow(dailyFlows, 1),
+      5: page.inst5,
+      20: page.inst20,
+      60: page.inst60,
+    },
+    streaks: assessment.streaks,
+  };
+}
+
+export function buildPaidPage(snapshot: StockSnapshot, peerGroup: PeerGroup): PaidStockPage {
+  return {
+    ...snapshot.page,
+    ...snapshot.technicalFields,
+    peers: buildPeersSection(snapshot, peerGroup),
+  };
+}
+
+function buildHeader(
+  history: StockHistory,
+  market: MarketContext,
+  assessment: StockAssessment,
+): StockHeader {
+  const { security, bars } = history;
+  const close = getLastValue(bars.closes);
+  const referencePrice = computeReferencePrice(history, bars.days.length - 1);
+  return {
+    asOf: market.asOf,
+    isSample: market.isSample,
+    code: security.code,
+    name: security.name,
+    nameEn: security.nameEn,
+    market: security.market,
+    kind: security.kind,
+    industry: security.industry,
+    status: getTradingStatus(history, market),
+    close: toFigure(close),
+    closeDate: bars.days.length === 0 ? null : fromEpochDay(getLastValue(bars.days)),
+    change: toFigure(close - referencePrice),
+    changePct: toFigure(computeChangePct(close, referencePrice)),
+    verdicts: assessment.verdicts,
+    healthPassed: assessment.healthPassed,
+    healthCaveat: assessment.healthCaveat,
+  };
 }

@@ -10,7 +10,7 @@ export interface BarColumns {
   volumeShares: Float64Array;
 }
 
-/** A value is NaN on a day for which the exchange published no P/E. */
+/** From 2005. A value is NaN on a day for which the exchange published no positive P/E. */
 export interface PeColumns {
   days: Int32Array;
   values: Float64Array;
