@@ -1,0 +1,3 @@
+export { loadSampleMarket, type SampleMarketOptions } from './loadSampleMarket';
+export { SAMPLE_CODES } from './profiles/scenarios';
+export { getLatestClosedWeekday } from './tradingCalendar';
