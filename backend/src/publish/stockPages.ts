@@ -1,0 +1,90 @@
+import { Readable } from 'node:stream';
+import { setImmediate } from 'node:timers/promises';
+import { promisify } from 'node:util';
+import zlib from 'node:zlib';
+import {
+  buildPaidPage,
+  buildPeerGroup,
+  type FreeStockPage,
+  type PaidStockPage,
+  type StockHeader,
+  type StockSnapshot,
+} from '@sanwen/core';
+import type { Queryable } from '../database/pool';
+
+const gzip = promisify(zlib.gzip);
+
+/** Enough to keep the thread pool compressing while this thread serialises. */
+const COMPRESSION_CONCURRENCY = 16;
+
+interface PageCuts {
+  header: StockHeader;
+  free: FreeStockPage;
+  paid: PaidStockPage;
+}
+
+interface CompressedPage {
+  header: StockHeader;
+  free: Buffer;
+  paid: Buffer;
+}
+
+/** Stores the pages of `snapshots`, which arrive grouped by industry. */
+export async function writeStockPages(
+  database: Queryable,
+  editionId: number,
+  snapshots: AsyncIterable<StockSnapshot>,
+): Promise<void> {
+  const pages: AsyncIterable<CompressedPage> = Readable.from(cutPages(snapshots)).map(
+    compressPage,
+    {
+      concurrency: COMPRESSION_CONCURRENCY,
+    },
+  );
+  for await (const { header, free, paid } of pages) {
+    await database.query({
+      name: 'insert-stock-page',
+      text: `INSERT INTO stock_pages (edition_id, code, header, free_gzipped_json, paid_gzipped_json)
+             VALUES ($1, $2, $3, $4, $5)`,
+      values: [editionId, header.code, header, free, paid],
+    });
+  }
+}
+
+async function* cutPages(snapshots: AsyncIterable<StockSnapshot>): AsyncGenerator<PageCuts> {
+  for await (const industry of groupByIndustry(snapshots)) {
+    const peerGroup = buildPeerGroup(industry);
+    for (const snapshot of industry) {
+      yield {
+        header: snapshot.header,
+        free: snapshot.page,
+        paid: buildPaidPage(snapshot, peerGroup),
+      };
+      await setImmediate();
+    }
+  }
+}
+
+/** A page needs its whole industry's figures, so one industry at a time is held in memory. */
+async function* groupByIndustry(
+  snapshots: AsyncIterable<StockSnapshot>,
+): AsyncGenerator<StockSnapshot[]> {
+  let group: StockSnapshot[] = [];
+  for await (const snapshot of snapshots) {
+    const { industry } = snapshot.header;
+    if (industry === null || industry !== group[0]?.header.industry) {
+      yield group;
+      group = [];
+    }
+    group.push(snapshot);
+  }
+  yield group;
+}
+
+async function compressPage(cuts: PageCuts): Promise<CompressedPage> {
+  const [free, paid] = await Promise.all([
+    gzip(JSON.stringify(cuts.free)),
+    gzip(JSON.stringify(cuts.paid)),
+  ]);
+  return { header: cuts.header, free, paid };
+}
