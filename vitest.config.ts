@@ -5,6 +5,7 @@ export default defineConfig({
   resolve: { alias: { '@': fileURLToPath(new URL('frontend/src', import.meta.url)) } },
   test: {
     include: ['{core,backend,dev}/test/**/*.test.ts', 'frontend/test/unit/**/*.test.ts'],
+    globalSetup: 'backend/test/support/globalSetup.ts',
     testTimeout: 60_000,
     hookTimeout: 300_000,
   },

@@ -27,6 +27,8 @@ CREATE TABLE stock_pages (
   edition_id integer REFERENCES editions ON DELETE CASCADE,
   code text COLLATE "C",
   header jsonb NOT NULL,
+  -- The price chart's marks, for the operator's report of unexplained jumps.
+  price_marks jsonb NOT NULL,
   free_gzipped_json bytea NOT NULL,
   paid_gzipped_json bytea NOT NULL,
   PRIMARY KEY (edition_id, code)

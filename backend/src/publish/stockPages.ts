@@ -7,6 +7,8 @@ import {
   buildPeerGroup,
   type FreeStockPage,
   type PaidStockPage,
+  type PriceMark,
+  type IsoDate,
   type StockHeader,
   type StockSnapshot,
 } from '@sanwen/core';
@@ -25,6 +27,7 @@ interface PageCuts {
 
 interface CompressedPage {
   header: StockHeader;
+  priceMarks: PriceMark[];
   free: Buffer;
   paid: Buffer;
 }
@@ -41,14 +44,28 @@ export async function writeStockPages(
       concurrency: COMPRESSION_CONCURRENCY,
     },
   );
-  for await (const { header, free, paid } of pages) {
+  for await (const { header, priceMarks, free, paid } of pages) {
     await database.query({
       name: 'insert-stock-page',
-      text: `INSERT INTO stock_pages (edition_id, code, header, free_gzipped_json, paid_gzipped_json)
-             VALUES ($1, $2, $3, $4, $5)`,
-      values: [editionId, header.code, header, free, paid],
+      text: `INSERT INTO stock_pages
+               (edition_id, code, header, price_marks, free_gzipped_json, paid_gzipped_json)
+             VALUES ($1, $2, $3, $4, $5, $6)`,
+      values: [editionId, header.code, header, JSON.stringify(priceMarks), free, paid],
     });
   }
+}
+
+/** Lists the current edition's price jumps that no share event explains, latest first. */
+export async function listUnexplainedJumps(
+  database: Queryable,
+): Promise<{ code: string; date: IsoDate; factor: number }[]> {
+  const result = await database.query(
+    `SELECT code, mark.date, mark.factor
+     FROM current_edition JOIN stock_pages USING (edition_id),
+          jsonb_to_recordset(price_marks) AS mark (kind text, date date, factor float8)
+     WHERE mark.kind = 'unexplained_jump' ORDER BY mark.date DESC, code`,
+  );
+  return result.rows;
 }
 
 async function* cutPages(snapshots: AsyncIterable<StockSnapshot>): AsyncGenerator<PageCuts> {
@@ -86,5 +103,6 @@ async function compressPage(cuts: PageCuts): Promise<CompressedPage> {
     gzip(JSON.stringify(cuts.free)),
     gzip(JSON.stringify(cuts.paid)),
   ]);
-  return { header: cuts.header, free, paid };
+  const { price } = cuts.free;
+  return { header: cuts.header, priceMarks: price.isAvailable ? price.marks : [], free, paid };
 }

@@ -10,6 +10,8 @@ import {
   sumFlowWindow,
 } from './institutions/dailyFlows';
 import type { MarketContext } from './marketContext';
+import { buildRevenueSection } from './revenue';
+import type { FreeStockPage } from './schemas/page';
 import type { FlowStreak } from './schemas/verdictSections';
 import type { StockHistory } from './stockHistory';
 import { FLOW_VERDICT_DAYS, type Investor } from './thresholds';
@@ -21,6 +23,7 @@ export interface StockAssessment extends HealthFields {
   verdicts: Verdicts;
   pePercentile: number | null;
   currentPe: CurrentPe;
+  revenue: FreeStockPage['revenue'];
   /** Null when the institutional report does not apply to the security. */
   dailyFlows: DailyFlows | null;
   streaks: Record<Investor, FlowStreak> | null;
@@ -39,6 +42,7 @@ export function assessStock(history: StockHistory, market: MarketContext): Stock
     },
     pePercentile: currentPe.percentile,
     currentPe,
+    revenue: buildRevenueSection(history),
     dailyFlows,
     streaks: computeFlowStreaks(dailyFlows),
   };

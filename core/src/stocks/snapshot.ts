@@ -22,7 +22,6 @@ import { computeTechnicalFields } from './prices/technicals';
 import { computeTenYearFields } from './prices/tenYear';
 import { findTradingRange } from './prices/tradingRange';
 import { buildYearlyReturnsSection } from './prices/yearlyReturns';
-import { buildRevenueSection } from './revenue';
 import type { FreeStockPage, PaidStockPage, TechnicalFields } from './schemas/page';
 import type { InvestorNets } from './schemas/verdictSections';
 import { getTradingStatus } from './status';
@@ -72,7 +71,7 @@ export function computeSnapshot(history: StockHistory, market: MarketContext): S
     valuation: buildValuationSection(history, market, currentPe),
     institutions: buildInstitutionsSection(history, market, dailyFlows),
     health,
-    revenue: buildRevenueSection(history),
+    revenue: assessment.revenue,
     yearlyReturns: buildYearlyReturnsSection({
       security: history.security,
       market,
