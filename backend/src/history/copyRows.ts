@@ -32,7 +32,7 @@ const FILE_TRAILER = Buffer.from([0xff, 0xff]);
 const NULL_LENGTH = -1;
 const POSTGRES_EPOCH_MS = Date.UTC(2000, 0, 1);
 const CHUNK_BYTES = 128 * 1024;
-const MAX_TEXT_LENGTH = 1000;
+export const MAX_TEXT_LENGTH = 1000;
 /** Holds any row whose text fields are within MAX_TEXT_LENGTH. */
 const MAX_ROW_BYTES = 32 * 1024;
 

@@ -1,0 +1,8 @@
+/** Returns a signal that aborts on SIGINT, SIGTERM or SIGHUP, which then no longer end the process. */
+export function createShutdownSignal(): AbortSignal {
+  const controller = new AbortController();
+  for (const signalName of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
+    process.on(signalName, () => controller.abort());
+  }
+  return controller.signal;
+}
