@@ -1,7 +1,8 @@
 import { z } from 'zod';
+import { INVESTORS } from '../stocks/thresholds';
 
 /** `all` is the sum of the three institutional investors. */
-export const INVESTOR_FILTERS = ['foreign', 'trust', 'dealer', 'all'] as const;
+export const INVESTOR_FILTERS = [...INVESTORS, 'all'] as const;
 export type InvestorFilter = (typeof INVESTOR_FILTERS)[number];
 
 /** Lengths in market trading days, ending on `asOf`. */

@@ -1,7 +1,10 @@
 /** Reply schemas. Quantities are shares, amounts are TWD, and percentages run from 0 to 100. */
 import { z } from 'zod';
 import { editionStampSchema } from '../api/commonSchemas';
+import { CALENDAR_EVENT_TYPES, calendarEventSchema } from '../calendar/events';
 import { isoDateSchema } from '../dates';
+import { MARKETS } from '../history';
+import { INVESTORS } from '../stocks/thresholds';
 import {
   ETF_FILTERS,
   INVESTOR_FILTERS,
@@ -11,7 +14,12 @@ import {
   RANKING_TYPES,
 } from './filters';
 
-const flowFilterFields = { investor: z.enum(INVESTOR_FILTERS), window: z.literal(MARKET_WINDOWS) };
+const flowFilterFields = {
+  investor: z.enum(INVESTOR_FILTERS),
+  window: z.literal(MARKET_WINDOWS),
+  /** Boards whose stocks are left out, because the window lacks an institutional report. */
+  unreportedBoards: z.array(z.enum(MARKETS)),
+};
 
 const stockQuoteSchema = z.object({
   code: z.string(),
@@ -34,6 +42,8 @@ const rankingRowSchema = flowRowSchema.extend({
   rank: z.number(),
   /** Positive for a buying streak, negative for a selling streak, 0 for neither. */
   streakDays: z.number(),
+  /** The streak reaches a day without a report, so it is at least this long. */
+  isStreakLowerBound: z.boolean(),
 });
 export type RankingRow = z.infer<typeof rankingRowSchema>;
 
@@ -103,7 +113,6 @@ export const industryStocksReplySchema = editionStampSchema.extend({
 export type IndustryStocksReply = z.infer<typeof industryStocksReplySchema>;
 
 const indexQuoteSchema = z.object({
-  date: isoDateSchema,
   close: z.number(),
   change: z.number().nullable(),
   changePct: z.number().nullable(),
@@ -153,11 +162,7 @@ export const dailySummarySchema = editionStampSchema.extend({
   topNetBuys: z.array(rankingRowSchema),
   topNetSells: z.array(rankingRowSchema),
   newStreakCount: z.number(),
-  newStreakCounts: z.object({
-    foreign: streakCountsSchema,
-    trust: streakCountsSchema,
-    dealer: streakCountsSchema,
-  }),
+  newStreakCounts: z.record(z.enum(INVESTORS), streakCountsSchema),
 });
 export type DailySummary = z.infer<typeof dailySummarySchema>;
 
@@ -184,6 +189,19 @@ export type NewStreaks = z.infer<typeof newStreaksSchema>;
 export const newStreaksReplySchema = editionStampSchema.extend(newStreaksSchema.shape);
 export type NewStreaksReply = z.infer<typeof newStreaksReplySchema>;
 
+const calendarPreviewSchema = z.object({
+  /** The seven days after `asOf`. */
+  days: z.array(
+    z.object({
+      date: isoDateSchema,
+      eventCount: z.number(),
+      eventTypes: z.array(z.enum(CALENDAR_EVENT_TYPES)),
+    }),
+  ),
+  highlights: z.array(calendarEventSchema),
+});
+export type CalendarPreview = z.infer<typeof calendarPreviewSchema>;
+
 export const marketTodaySchema = editionStampSchema.extend({
   ...marketDaySchema.shape,
   /** The last year of index closes, oldest first. */
@@ -194,5 +212,6 @@ export const marketTodaySchema = editionStampSchema.extend({
   topIndustries: topIndustriesSchema,
   newStreakCount: z.number(),
   largestStocks: z.array(stockQuoteSchema),
+  calendar: calendarPreviewSchema,
 });
 export type MarketToday = z.infer<typeof marketTodaySchema>;
