@@ -1,0 +1,30 @@
+import { type StackStyle, useStyle } from '@tamagui/core';
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, type PressableProps, type ViewStyle } from 'react-native';
+import { TOUCH_SIZE } from '@/constants/tokens';
+
+interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
+  /** Tamagui style props, with tokens. */
+  layout?: StackStyle;
+  children: ReactNode;
+}
+
+/** A press target of at least 44 × 44 that dims when pressed or disabled. */
+export function Touchable({
+  layout = {},
+  disabled,
+  ...pressableProps
+}: TouchableProps): ReactElement {
+  const style = useStyle(
+    { minWidth: TOUCH_SIZE, minHeight: TOUCH_SIZE, ...layout },
+    { resolveValues: 'value' },
+  ) as ViewStyle;
+  return (
+    <Pressable
+      role="button"
+      disabled={disabled}
+      style={({ pressed }) => [style, pressed && { opacity: 0.7 }, disabled && { opacity: 0.55 }]}
+      {...pressableProps}
+    />
+  );
+}

@@ -1,0 +1,22 @@
+import { useEffect } from 'react';
+import {
+  cancelAnimation,
+  Easing,
+  type SharedValue,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated';
+
+/** Runs from 0 to 1 on the UI thread, repeatedly, while mounted. Use it inside a `MotionLayer`. */
+export function useLoopProgress(durationMs: number): SharedValue<number> {
+  const progress = useSharedValue(0);
+  useEffect(() => {
+    progress.set(0);
+    progress.set(
+      withRepeat(withTiming(1, { duration: durationMs, easing: Easing.inOut(Easing.sin) }), -1),
+    );
+    return () => cancelAnimation(progress);
+  }, [progress, durationMs]);
+  return progress;
+}

@@ -1,0 +1,12 @@
+export { accounts } from './accounts';
+export { calculator } from './calculator';
+export { calendar } from './calendar';
+export { common } from './common';
+export { errors } from './errors';
+export { market } from './market';
+export { plans } from './plans';
+export { search } from './search';
+export { settings } from './settings';
+export { stock } from './stock';
+export { stockCharts } from './stockCharts';
+export { watchlist } from './watchlist';
