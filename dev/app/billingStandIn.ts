@@ -1,0 +1,3 @@
+import type { Billing } from '@/features/plans/billing';
+
+export const billingStandIn: Billing = {};

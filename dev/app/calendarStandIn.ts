@@ -1,0 +1,3 @@
+import type { DeviceCalendar } from '@/features/calendar/deviceCalendar';
+
+export const calendarStandIn: DeviceCalendar = {};

@@ -1,0 +1,3 @@
+import type { Push } from '@/features/push/push';
+
+export const pushStandIn: Push = {};

@@ -1,0 +1,4 @@
+import { createDeviceServices } from '@/device/deviceServices';
+import { startApp } from '@/startApp';
+
+startApp(createDeviceServices());

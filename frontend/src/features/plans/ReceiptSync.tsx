@@ -1,0 +1,3 @@
+export function ReceiptSync(): null {
+  return null;
+}

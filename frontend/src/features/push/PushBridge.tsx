@@ -1,0 +1,3 @@
+export function PushBridge(): null {
+  return null;
+}

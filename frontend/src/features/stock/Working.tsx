@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Expandable } from '@/components/Expandable';
+import { Column } from '@/components/Stack';
+import { Text } from '@/components/Text';
+
+const TOPICS = ['inputs', 'rule', 'period', 'source'] as const;
+
+/** The collapsed panel at the foot of a section that shows how its figures were computed. */
+export function Working(texts: Record<(typeof TOPICS)[number], string>): ReactElement {
+  const { t } = useTranslation('stock');
+  return (
+    <Expandable title={t('working.title')}>
+      {TOPICS.map((topic) => (
+        <Column key={topic} gap="$xxs">
+          <Text variant="label">{t(`working.${topic}`)}</Text>
+          <Text variant="note" color="$softText">
+            {texts[topic]}
+          </Text>
+        </Column>
+      ))}
+    </Expandable>
+  );
+}

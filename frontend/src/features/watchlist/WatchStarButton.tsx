@@ -1,0 +1,3 @@
+export function WatchStarButton(_props: { code: string }): null {
+  return null;
+}

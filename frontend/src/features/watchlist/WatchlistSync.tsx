@@ -1,0 +1,3 @@
+export function WatchlistSync(): null {
+  return null;
+}
