@@ -6,18 +6,17 @@ import type { Bar } from './simulation/bars';
 import { FLOW_DAY_COUNT } from './simulation/flows';
 import type { Timeline } from './simulation/timeline';
 
-const EMPTY_SUMS = {
-  marketCap: 0,
-  referenceMarketCap: 0,
-  turnover: 0,
-  advancers: 0,
-  decliners: 0,
-  unchanged: 0,
-  foreign: 0,
-  trust: 0,
-  dealer: 0,
-};
-type DaySums = typeof EMPTY_SUMS;
+class DaySums {
+  marketCap = 0;
+  referenceMarketCap = 0;
+  turnover = 0;
+  advancers = 0;
+  decliners = 0;
+  unchanged = 0;
+  foreign = 0;
+  trust = 0;
+  dealer = 0;
+}
 
 export class MarketAccumulator {
   private readonly sumsByMarket: Record<Market, Map<IsoDate, DaySums>> = {
@@ -89,7 +88,7 @@ export class MarketAccumulator {
   private getSums(market: Market, date: IsoDate): DaySums {
     let sums = this.sumsByMarket[market].get(date);
     if (!sums) {
-      sums = { ...EMPTY_SUMS };
+      sums = new DaySums();
       this.sumsByMarket[market].set(date, sums);
     }
     return sums;

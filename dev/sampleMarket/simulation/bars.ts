@@ -18,7 +18,7 @@ export function simulateBars(timeline: Timeline, closes: DailyClose[]): Bar[] {
   const { limitPrice } = createPriceGrid(timeline.profile);
   const typicalMove = Math.hypot(volatility, 0.01 * beta);
   // A smaller share of a larger company changes hands each day.
-  const turnoverRate = (market === 'emerging' ? 0.002 : 0.009) * (marketCap / BILLION) ** -0.19;
+  const turnoverRate = (market === 'emerging' ? 0.002 : 0.018) * (marketCap / BILLION) ** -0.19;
   const typicalVolume = (turnoverRate * marketCap) / lastClose;
   let logActivity = 0;
 
