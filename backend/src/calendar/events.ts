@@ -12,7 +12,7 @@ import {
 import type { Queryable } from '../database/pool';
 
 /** Reads past both ends of `range`, since a closure is bounded by trading days outside it. */
-async function readTradingCalendar(
+export async function readTradingCalendar(
   database: Queryable,
   range: CalendarRange,
 ): Promise<TradingCalendar> {

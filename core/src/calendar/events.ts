@@ -42,6 +42,7 @@ export const calendarEventSchema = z.discriminatedUnion('type', [
   }),
 ]);
 export type CalendarEvent = z.infer<typeof calendarEventSchema>;
+export type CompanyEvent = Extract<CalendarEvent, { code: string }>;
 
 export function isEventOnDate(event: CalendarEvent, date: IsoDate): boolean {
   return event.date <= date && date <= event.endDate;

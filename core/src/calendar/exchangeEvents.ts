@@ -1,12 +1,9 @@
-import { isWeekday } from '../dates';
+import { addDays, getDayOfWeek, type IsoDate, isWeekday } from '../dates';
 import { type CalendarRange, listRangeDates, listRangeMonths } from './dateRange';
 import type { CalendarEvent } from './events';
-import {
-  getSettlementDate,
-  getThirdWednesday,
-  isMarketOpen,
-  type TradingCalendar,
-} from './tradingCalendar';
+import { getOpenDateFrom, isMarketOpen, type TradingCalendar } from './tradingCalendar';
+
+const WEDNESDAY = 3;
 
 /** The exchange's wording varies by year, so names match by keyword. The first match wins. */
 const ENGLISH_HOLIDAY_NAMES: [pattern: RegExp, nameEn: string][] = [
@@ -49,6 +46,13 @@ export function listHolidayEvents(
     });
 }
 
+/** `month` is `YYYY-MM`. */
+function getThirdWednesday(month: string): IsoDate {
+  const earliestDate = `${month}-15`;
+  return addDays(earliestDate, (WEDNESDAY - getDayOfWeek(earliestDate) + 7) % 7);
+}
+
+/** Futures settle on the third Wednesday, or on the next trading day if the market is closed. */
 export function listSettlementEvents(
   calendar: TradingCalendar,
   range: CalendarRange,
@@ -56,7 +60,7 @@ export function listSettlementEvents(
   return listRangeMonths(range)
     .map((month): CalendarEvent => {
       const scheduledDate = getThirdWednesday(month);
-      const date = getSettlementDate(calendar, month);
+      const date = getOpenDateFrom(calendar, scheduledDate);
       return {
         id: `futures_settlement:${month}`,
         type: 'futures_settlement',

@@ -1,5 +1,5 @@
 import { bisectLeft } from 'd3-array';
-import { addDays, getDayOfWeek, type IsoDate, isWeekday } from '../dates';
+import { addDays, type IsoDate, isWeekday } from '../dates';
 import type { Holiday } from '../history';
 
 /**
@@ -7,8 +7,6 @@ import type { Holiday } from '../history';
  * missing data, not a closure.
  */
 export const MAX_CLOSURE_DAYS = 14;
-
-const WEDNESDAY = 3;
 
 export interface TradingCalendar {
   /** The days on which history records trading, ascending. */
@@ -27,15 +25,9 @@ export function isMarketOpen({ recordedDays, holidays }: TradingCalendar, date: 
   return isWeekday(date) && !holidays.some((holiday) => holiday.date === date);
 }
 
-/** `month` is `YYYY-MM`. */
-export function getThirdWednesday(month: string): IsoDate {
-  const earliestDate = `${month}-15`;
-  return addDays(earliestDate, (WEDNESDAY - getDayOfWeek(earliestDate) + 7) % 7);
-}
-
-/** Returns the third Wednesday of `month`, or the next trading day if the market is closed. */
-export function getSettlementDate(calendar: TradingCalendar, month: string): IsoDate {
-  let date = getThirdWednesday(month);
-  while (!isMarketOpen(calendar, date)) date = addDays(date, 1);
-  return date;
+/** Returns `date` if the market is open on it, or else the next day on which it is. */
+export function getOpenDateFrom(calendar: TradingCalendar, date: IsoDate): IsoDate {
+  let openDate = date;
+  while (!isMarketOpen(calendar, openDate)) openDate = addDays(openDate, 1);
+  return openDate;
 }
