@@ -1,1 +1,4 @@
+export * from './changeDetection';
+export * from './changes';
+export * from './edits';
 export * from './endpoints';
