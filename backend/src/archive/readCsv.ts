@@ -28,18 +28,20 @@ export interface CsvChunk {
 export function readCsv(file: ArchiveFile): AsyncIterable<CsvChunk> {
   const bytes = createReadStream(file.path, { highWaterMark: CHUNK_BYTES });
   // pipeline forwards a read error to the last stream, whose errors Papa reports below.
-  const text: Readable = file.isGzipped
+  const plainBytes = file.isGzipped
     ? pipeline(bytes, createGunzip({ chunkSize: CHUNK_BYTES }), () => undefined)
     : bytes;
+  const text = Readable.from(normalizeLineEndings(plainBytes.setEncoding('utf8')));
   const chunks = new Readable({ objectMode: true, highWaterMark: 1, read: () => text.resume() });
   chunks.on('close', () => text.destroy());
 
   let line = 1;
   let receivedLength = 0;
-  text.setEncoding('utf8').on('data', (chunk: string) => (receivedLength += chunk.length));
+  text.on('data', (chunk: string) => (receivedLength += chunk.length));
 
   Papa.parse<string[]>(text, {
     delimiter: ',',
+    newline: '\n',
     beforeFirstChunk: (chunk) => chunk.replace(/^\uFEFF/, ''),
     chunk({ data, errors: [quoteError], meta }) {
       const records = data.map((cells, index): CsvRecord => {
@@ -63,6 +65,16 @@ export function readCsv(file: ArchiveFile): AsyncIterable<CsvChunk> {
     },
   });
   return chunks;
+}
+
+/** Papa expects one kind of line ending, and a file that was appended to may mix them. */
+async function* normalizeLineEndings(chunks: AsyncIterable<string>): AsyncGenerator<string> {
+  let followsCarriageReturn = false;
+  for await (const chunk of chunks) {
+    const text: string = followsCarriageReturn && chunk.startsWith('\n') ? chunk.slice(1) : chunk;
+    followsCarriageReturn = chunk.endsWith('\r');
+    yield text.replace(/\r\n?/g, '\n');
+  }
 }
 
 /** Counts the line breaks inside quoted cells. */
