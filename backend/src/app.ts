@@ -24,6 +24,6 @@ export function createApp(services: ServerServices): Express {
   mountPushRoutes(router, services);
   mountPlanRoutes(router, services, services.plans);
   mountAccountRoutes(router, services, services.accounts);
-  mountIngestRoutes(router, services, services.ingest);
+  mountIngestRoutes(router, services);
   return createHttpApp(services, router.expressRouter);
 }

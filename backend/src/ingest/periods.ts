@@ -1,0 +1,28 @@
+import { addMonths, getTaipeiInstant } from '@sanwen/core';
+
+/** Returns `YYYY-MM` for a date. */
+export function getMonth(date: string): string {
+  return date.slice(0, 7);
+}
+
+/** Lists `firstMonth` through `lastMonth`, oldest first. */
+export function listMonths(firstMonth: string, lastMonth: string): string[] {
+  const months: string[] = [];
+  for (let month = firstMonth; month <= lastMonth; month = addMonths(month, 1)) months.push(month);
+  return months;
+}
+
+/** Lists `firstYear` through `lastYear`, oldest first. */
+export function listYears(firstYear: number, lastYear: number): number[] {
+  return Array.from({ length: lastYear - firstYear + 1 }, (_, index) => firstYear + index);
+}
+
+/** Returns the Taipei midnight that starts the month `monthCount` after `month`. */
+export function getMonthStartTime(month: string, monthCount: number): Date {
+  return getTaipeiInstant(`${addMonths(month, monthCount)}-01`);
+}
+
+/** Returns the Taipei midnight that ends `year`. */
+export function getYearEndTime(year: number): Date {
+  return getMonthStartTime(`${year}-12`, 1);
+}
