@@ -14,6 +14,23 @@ const TOPIC_TONES: Record<VerdictTopic, Tone> = {
   health: 'accent',
 };
 
+export function QuestionList(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Column>
+      {VERDICT_TOPICS.map((topic) => (
+        <ListRow
+          key={topic}
+          icon={VERDICT_ICONS[topic]}
+          tone={TOPIC_TONES[topic]}
+          title={t(`questions.${topic}`)}
+          detail={t(`questionMethods.${topic}`)}
+        />
+      ))}
+    </Column>
+  );
+}
+
 /** The app's name and its three questions. */
 export function AppIntroduction(): ReactElement {
   const { t } = useTranslation();
@@ -28,17 +45,7 @@ export function AppIntroduction(): ReactElement {
           {t('tagline')}
         </Text>
       </Column>
-      <Column>
-        {VERDICT_TOPICS.map((topic) => (
-          <ListRow
-            key={topic}
-            icon={VERDICT_ICONS[topic]}
-            tone={TOPIC_TONES[topic]}
-            title={t(`questions.${topic}`)}
-            detail={t(`questionMethods.${topic}`)}
-          />
-        ))}
-      </Column>
+      <QuestionList />
     </Column>
   );
 }

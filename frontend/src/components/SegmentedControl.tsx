@@ -7,7 +7,7 @@ export interface SegmentedControlProps<Value> {
   label: string;
   options: readonly SegmentOption<Value>[];
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
 /** Up to five short options that share the width of one track. */

@@ -101,3 +101,14 @@ export function useResource<E extends ReadEndpoint>(
     },
   };
 }
+
+/** The data that is already loaded for an endpoint without parameters. It sends no request. */
+export function useLoadedData<E extends ReadEndpoint>(
+  endpoint: E,
+): EndpointResponse<E> | undefined {
+  const { resources } = useRuntime();
+  return useStore(
+    resources,
+    ({ entries }) => entries[endpoint.path]?.data as EndpointResponse<E> | undefined,
+  );
+}

@@ -1,7 +1,7 @@
 import { TIER_FEATURES } from '@sanwen/core';
 import Constants from 'expo-constants';
-import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { router, useFocusEffect } from 'expo-router';
+import { type ReactElement, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
@@ -32,6 +32,9 @@ function AccountCard(): ReactElement {
   const isSignedIn = useIsSignedIn();
   const tier = useSession((state) => state.tier);
   const viewsLeft = useSession((state) => state.account?.viewsLeft ?? null);
+  const refreshAccount = useSession((state) => state.refreshAccount);
+  useFocusEffect(useCallback(() => void refreshAccount(), [refreshAccount]));
+
   if (!isSignedIn) {
     return (
       <Card
