@@ -1,10 +1,20 @@
 import { randomInt } from 'node:crypto';
 import { DAY_MS, type PaidTier, PLAN_PRODUCT_IDS } from '@sanwen/core';
-import type { StoreEvent } from '../../storefrontApi';
 import type { StandInPurchase, StoreStandIn } from './storeStandIn';
 
 const BILLING_PERIOD_MS = 30 * DAY_MS;
 const GRACE_PERIOD_MS = 16 * DAY_MS;
+
+export const STORE_EVENTS = [
+  'approve',
+  'renew',
+  'cancel',
+  'fail_payment',
+  'suspend',
+  'expire',
+  'refund',
+] as const;
+export type StoreEvent = (typeof STORE_EVENTS)[number];
 
 /** Adds an active, automatically renewing subscription to `store`. */
 export function createPurchase(

@@ -12,13 +12,16 @@ import request from 'supertest';
 import { afterAll, beforeEach } from 'vitest';
 import { createAppStoreStandIn } from '../../server/plans/appStoreStandIn';
 import { createGooglePlayStandIn } from '../../server/plans/googlePlayStandIn';
-import { applyStoreEvent, createPurchase } from '../../server/plans/purchaseLifecycle';
+import {
+  applyStoreEvent,
+  createPurchase,
+  type StoreEvent,
+} from '../../server/plans/purchaseLifecycle';
 import type {
   NotificationRequest,
   StandInPurchase,
   StoreStandIn,
 } from '../../server/plans/storeStandIn';
-import type { StoreEvent } from '../../storefrontApi';
 
 /** Returns the instant `dayCount` days after the time at which every test starts. */
 export function getTimeAfterDays(dayCount: number) {
