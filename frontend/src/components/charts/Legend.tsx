@@ -1,16 +1,18 @@
 import type { ReactElement } from 'react';
-import Svg, { Circle, Line, Rect } from 'react-native-svg';
+import Svg, { Circle, Line, Path, Rect } from 'react-native-svg';
 import { Row } from '../Stack';
 import { Text } from '../Text';
 
 export interface LegendItem {
   label: string;
   color: string;
-  shape?: 'bar' | 'line' | 'dashed' | 'dot';
+  shape?: 'bar' | 'thinBar' | 'line' | 'dashed' | 'dot' | 'triangle';
 }
 
 function Swatch({ color, shape = 'bar' }: LegendItem): ReactElement {
   if (shape === 'bar') return <Rect x={2} width={10} height={10} rx={2} fill={color} />;
+  if (shape === 'thinBar') return <Rect x={2} y={2} width={10} height={6} rx={2} fill={color} />;
+  if (shape === 'triangle') return <Path d="M7,2l4,6h-8Z" fill={color} />;
   if (shape === 'dot') return <Circle cx={7} cy={5} r={3.5} fill={color} />;
   return (
     <Line

@@ -32,6 +32,8 @@ interface LineChartProps {
   baseline?: number;
   /** Further values that the value axis must include. */
   domainValues?: readonly (number | null)[];
+  /** Space kept free above the plot, such as for a label. */
+  headerHeight?: number;
   /** Space kept free between the plot and the date axis, such as for a volume strip. */
   footerHeight?: number;
   hasArea?: boolean;
@@ -51,7 +53,7 @@ function formatPlainTick(value: number): string {
 function LinePlot({ width, ...props }: LineChartProps & { width: number }): ReactElement {
   const { dates, values, color, height, baseline, hasArea = true, hasGlow = true } = props;
   const gradientId = useSvgId();
-  const plot = getPlotBounds(width, height - (props.footerHeight ?? 0));
+  const plot = getPlotBounds(width, height - (props.footerHeight ?? 0), props.headerHeight);
   const xPositions = getDatePositions(dates, plot, props.spacing ?? 'index');
   const yScale = createValueScale(
     [...values, ...(props.domainValues ?? []), baseline ?? null],

@@ -22,12 +22,13 @@ export const VALUE_TICK_COUNT = 4;
 const PLOT_MARGIN = 8;
 
 /** The plot area of a chart with a value axis on the right and a date axis below. */
-export function getPlotBounds(width: number, height: number): Bounds {
+export function getPlotBounds(width: number, height: number, headerHeight = 0): Bounds {
+  const top = PLOT_MARGIN + headerHeight;
   return {
     left: PLOT_MARGIN / 2,
     right: Math.max(PLOT_MARGIN, width - VALUE_AXIS_WIDTH),
-    top: PLOT_MARGIN,
-    bottom: Math.max(PLOT_MARGIN, height - DATE_AXIS_HEIGHT),
+    top,
+    bottom: Math.max(top, height - DATE_AXIS_HEIGHT),
   };
 }
 

@@ -1,1 +1,161 @@
-export const stockCharts = {};
+export const stockCharts = {
+  priceLabels: { close: 'Close', average: 'Average price' },
+  priceNouns: { close: 'close', average: 'average price' },
+  sources: {
+    TWSE: 'TWSE daily quotes and reference prices',
+    TPEx: 'TPEx daily quotes and reference prices',
+    emerging: 'TPEx emerging board daily quotes',
+  },
+  period: '{{start}} – {{end}}',
+  listSeparator: ', ',
+  tooFewDays: 'Too few trading days so far for: {{names}}.',
+  jump: {
+    all: 'These figures may be off. They span a price jump that the daily limit rules out and no event on record explains.',
+    marked:
+      'Figures marked * may be off. They span a price jump that the daily limit rules out and no event on record explains.',
+  },
+  price: {
+    rangeLabel: 'Period',
+    ranges: { '1M': '1M', '6M': '6M', '1Y': '1Y', '5Y': '5Y', '10Y': '10Y' },
+    partial: 'less than {{range}}',
+    high: 'Highest',
+    low: 'Lowest',
+    sinceStart: 'Since start',
+    volumeAxis: 'Vol.',
+    volume: 'Lots',
+    meanVolume: 'Lots a day',
+    markKinds: {
+      split: 'Split',
+      capital_reduction: 'Capital reduction',
+      ex_rights: 'Ex-rights',
+      unexplained_jump: 'Unexplained jump',
+    },
+    markSymbols: { split: 'S', capital_reduction: 'R', ex_rights: 'E', unexplained_jump: '?' },
+    splitSize: 'Split, 1 share into {{shareCount}}',
+    reverseSplitSize: 'Reverse split, {{shareCount}} shares into 1',
+    jumpSize: 'Unexplained jump of {{change}}',
+    repeatedMark: '{{name}}, {{markCount}} times · latest {{date}}',
+    summary:
+      'Line chart of the adjusted {{priceNoun}} with volume, {{period}}: from {{start}} to {{end}}, a change of {{change}}. Highest {{high}}, lowest {{low}}.',
+    inputs:
+      'The {{priceNoun}} at the start, {{start}}, and at the end, {{end}}. Highest and lowest also refer to the daily {{priceNoun}}.',
+    rule: 'Change = end ÷ start − 1. Earlier prices and volumes are adjusted for splits, capital reductions, stock dividends and rights issues, but not for cash dividends. Beyond one year the line keeps the highest and lowest day of each few weeks, and volume is the daily mean between them.',
+  },
+  priceMap: {
+    levels: {
+      ma20: 'MA20',
+      ma60: 'MA60',
+      ma120: 'MA120',
+      bollUpper: 'Bollinger upper',
+      bollLower: 'Bollinger lower',
+      high60: '60-day high',
+      low60: '60-day low',
+    },
+    averages: {
+      above: 'Above {{sideCount}} of {{averageCount}} averages',
+      below: 'Below {{sideCount}} of {{averageCount}} averages',
+      level: 'Level with its averages',
+    },
+    bands: {
+      above: 'Above the upper Bollinger band',
+      inside: 'Inside the Bollinger bands',
+      below: 'Below the lower Bollinger band',
+    },
+    rangeSoFar: 'Its low and high so far',
+    legend:
+      'The line is the last {{dayCount}} trading days. Percentages are each level’s distance from the {{priceNoun}}.',
+    summary:
+      'Price levels on one scale around the {{priceNoun}} of {{close}}: {{higherCount}} above it and {{lowerCount}} below it. Each is listed next.',
+    inputs: 'The {{priceNoun}} of {{close}}, and each day’s adjusted high, low and {{priceNoun}}.',
+    rule: 'MA20, MA60 and MA120 are the mean {{priceNoun}} of that many days. The Bollinger bands lie {{deviations}} standard deviations either side of the {{period}}-day mean. The 60-day high and low are intraday prices. Distance = level ÷ {{priceNoun}} − 1.',
+    period: 'The 20, 60 or 120 trading days to {{date}}',
+  },
+  tenYear: {
+    lessThanTenYears: 'less than 10y',
+    belowHigh: '{{distance}} below its high',
+    atHigh: 'At its high',
+    tenYearHigh: 'The ten-year high is {{high}}',
+    highSince: 'The high since {{startDate}} is {{high}}',
+    high: 'High {{price}} · {{date}}',
+    low: 'Low {{price}} · {{date}}',
+    fromHigh: 'From high',
+    fromLow: '{{change}} from low',
+    position: 'Position',
+    positionScale: 'from low to high',
+    summary:
+      'Line chart of the adjusted {{priceNoun}} since {{startDate}}. The low was {{low}} on {{lowDate}} and the high {{high}} on {{highDate}}. At {{close}} it is {{distance}} below the high.',
+    inputs:
+      'The {{priceNoun}} of {{close}}, the intraday high of {{high}} on {{highDate}} and the intraday low of {{low}} on {{lowDate}}.',
+    rule: 'Position = ({{priceNoun}} − low) ÷ (high − low). Distance to the high = {{priceNoun}} ÷ high − 1. Prices are adjusted for changes in the share count, but not for cash dividends.',
+    period: '{{period}}, {{dayCount}} trading days',
+  },
+  yearlyReturns: {
+    caption: '{{year}} to {{day}}, with cash dividends',
+    partialYear: 'YTD',
+    total: 'Total',
+    price: 'Price',
+    dividend: 'Dividend',
+    cashYield: 'Yield',
+    rise: 'Price up',
+    fall: 'Price down',
+    noStartPrice: '{{year}} has no return, because the year before has no price on record.',
+    noDividendRecords:
+      'No dividends are on record for {{year}} and earlier, so only the price change is shown.',
+    summary:
+      'Stacked bars of each year’s price change and cash yield. Full years with a higher price: {{riseCount}}; with a lower price: {{fallCount}}. The total for {{year}} to {{day}} is {{total}}.',
+    rowSummary:
+      '{{year}}: total {{total}}, price change {{priceChange}}, yield {{cashYield}}, dividend per share {{dividend}}',
+    inputs:
+      'Each year’s last adjusted {{priceNoun}}, and its cash dividends in NT$ per share, counted in the year of the ex-dividend date.',
+    rule: 'Price change = year-end {{priceNoun}} ÷ the year before’s − 1. Yield = cash dividends ÷ the year before’s last {{priceNoun}}. Total = price change + yield, without reinvestment or tax. Dividends are shown as paid; the yield allows for splits and other changes in the share count.',
+    source: '{{source}}; companies’ dividend announcements',
+  },
+  technicals: {
+    rsi: {
+      caption: 'Relative strength over {{period}} days',
+      zones: { oversold: 'oversold', neutral: 'neutral', overbought: 'overbought' },
+      rule: 'RSI compares {{period}} days of gains and losses, with Wilder’s smoothing. {{overbought}} and above is called overbought, {{oversold}} and below oversold.',
+    },
+    kd: {
+      caption: 'D {{signal}} · KD over {{period}} days',
+      zones: { oversold: 'low zone', neutral: 'neutral', overbought: 'high zone' },
+      rule: 'K smooths the price’s place in its {{period}}-day range, and D smooths K. A K of {{overbought}} and above is the high zone, {{oversold}} and below the low zone.',
+    },
+    macd: {
+      line: 'MACD',
+      signalLine: 'Signal line',
+      caption: 'Signal line {{signal}} · bars show the gap',
+      zones: { below_signal: 'below line', at_signal: 'on line', above_signal: 'above line' },
+      rule: 'MACD is the {{fastPeriod}}-day less the {{slowPeriod}}-day exponential average, and its signal line is the {{signalPeriod}}-day average of that. The gauge ends at the widest gap on the chart.',
+    },
+    gaugeSummary: 'Gauge: {{name}} is {{value}}, {{zone}}.',
+    chartSummary:
+      'Line chart of {{name}} over the last {{dayCount}} trading days: between {{low}} and {{high}}, ending at {{value}}.',
+    inputs: 'Each day’s adjusted high, low and {{priceNoun}}.',
+    period: 'Computed from the first price on record. The charts show {{period}}.',
+  },
+  peers: {
+    subtitle: '{{industry}} · {{shownCount}} of {{companyCount}} companies',
+    pe: 'P/E',
+    roe: 'ROE',
+    marketCap: 'Cap, NT$',
+    median: 'Median',
+    industryMedian: 'Industry median',
+    bubbleSize: 'Size shows market cap',
+    outliers: 'Dashed bubbles lie beyond the scale and are drawn at its edge.',
+    hint: 'Touch a bubble or a row to see that company',
+    detail: 'P/E {{pe}} · ROE {{roe}}\nMarket cap {{marketCap}}',
+    open: 'Open',
+    openCode: 'Open {{code}}',
+    unplotted: 'Not on the chart: no P/E or no ROE',
+    noOwnPe: '{{name}} has no P/E, so it is listed below the chart.',
+    noOwnRoe: '{{name}} has no ROE on record, so it is listed below the chart.',
+    summary:
+      'Bubble chart of P/E, ROE and market cap in {{industry}}. {{name}}: P/E {{pe}}, ROE {{roe}}. Industry median: P/E {{medianPe}}, ROE {{medianRoe}}. Each company is listed below.',
+    inputs:
+      'Each company’s published P/E, its ROE (net income ÷ mean equity) and its market cap (close × shares).',
+    rule: 'Up to {{maxPeerCount}} peers are shown: the industry’s largest, then those nearest in size. Medians cover all {{companyCount}} of its companies on TWSE and TPEx, less those that lack the figure.',
+    period: 'P/E and market cap as of {{date}}; ROE over each company’s latest four quarters',
+    source: 'TWSE and TPEx daily P/E reports and quotes; MOPS financial statements',
+  },
+};

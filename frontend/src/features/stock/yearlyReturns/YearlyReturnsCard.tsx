@@ -1,7 +1,80 @@
+import { reverse } from 'd3-array';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/Card';
+import { Legend } from '@/components/charts/Legend';
+import { Notice } from '@/components/Notice';
+import { COLORS } from '@/constants/tokens';
+import { getDirectionTone } from '@/constants/tones';
+import { useFormat } from '@/hooks/useFormat';
+import { useTones } from '@/hooks/useTones';
+import { Headline } from '../Headline';
+import { JumpNotice } from '../JumpNotice';
 import type { SectionProps } from '../sectionTypes';
+import { usePriceTerms } from '../usePriceTerms';
+import { Working } from '../Working';
+import { YearlyTable } from './YearlyTable';
 
-export function YearlyReturnsCard({ title }: SectionProps<'yearlyReturns'>): ReactElement {
-  return <Card title={title} />;
+export function YearlyReturnsCard({
+  page,
+  section,
+  title,
+}: SectionProps<'yearlyReturns'>): ReactElement {
+  const { t } = useTranslation('stockCharts');
+  const { formatDate, formatMonthDay, formatPercent } = useFormat();
+  const { priceNoun, source, lastDate } = usePriceTerms(page);
+  const tones = useTones();
+
+  const { years } = section;
+  const latestYear = years.at(-1);
+  const latestTotalPct = latestYear?.totalPct ?? null;
+  const fullYears = years.filter((year) => !year.isYearToDate && year.priceChangePct !== null);
+  const yearWithoutStart = years.find((year) => year.priceChangePct === null);
+  const lastYearWithoutYield = years
+    .filter((year) => year.priceChangePct !== null && year.yieldPct === null)
+    .at(-1);
+  const figures = {
+    priceNoun,
+    year: latestYear?.year,
+    day: formatMonthDay(lastDate),
+    total: formatPercent(latestTotalPct, { digits: 1, signed: true }),
+    riseCount: fullYears.filter((year) => (year.priceChangePct ?? 0) > 0).length,
+    fallCount: fullYears.filter((year) => (year.priceChangePct ?? 0) < 0).length,
+  };
+
+  return (
+    <Card title={title} tone="accent">
+      <Headline
+        figure={figures.total}
+        tone={getDirectionTone(latestTotalPct)}
+        caption={t('yearlyReturns.caption', figures)}
+      />
+      <YearlyTable
+        years={reverse(years)}
+        partialYearLabel={t('yearlyReturns.partialYear', figures)}
+        summary={t('yearlyReturns.summary', figures)}
+      />
+      <Legend
+        items={[
+          { label: t('yearlyReturns.rise'), color: tones.rise.color },
+          { label: t('yearlyReturns.fall'), color: tones.fall.color },
+          { label: t('yearlyReturns.cashYield'), color: COLORS.accent, shape: 'thinBar' },
+          { label: t('yearlyReturns.total'), color: COLORS.text, shape: 'triangle' },
+        ]}
+      />
+      {yearWithoutStart && (
+        <Notice text={t('yearlyReturns.noStartPrice', { year: yearWithoutStart.year })} />
+      )}
+      {lastYearWithoutYield && (
+        <Notice text={t('yearlyReturns.noDividendRecords', { year: lastYearWithoutYield.year })} />
+      )}
+      {years.some((year) => year.spansUnexplainedJump) && <JumpNotice scope="marked" />}
+      <Working
+        inputs={t('yearlyReturns.inputs', figures)}
+        rule={t('yearlyReturns.rule', figures)}
+        period={t('period', { start: years[0]?.year, end: formatDate(lastDate) })}
+        source={t('yearlyReturns.source', { source })}
+      />
+    </Card>
+  );
 }

@@ -1,0 +1,65 @@
+import { extent, quantile } from 'd3-array';
+import { scaleLinear } from 'd3-scale';
+
+/** A value this many interquartile ranges beyond a quartile is an outlier (Tukey's outer fence). */
+const FENCE_MULTIPLE = 3;
+/** The length of the band at either end of an axis that holds its outliers. */
+const OUTLIER_BAND_LENGTH = 34;
+const TICK_COUNT = 4;
+
+export interface PeerAxis {
+  /** An outlier is placed in the outlier band on its side. */
+  getPosition(value: number): number;
+  isOutlier(value: number): boolean;
+  ticks: number[];
+  /** The positions at which the scale ends and an outlier band begins. */
+  breaks: number[];
+}
+
+/** Returns the extent of `median` and of the `values` that are not outliers. */
+function getDomain(values: readonly number[], median: number | null): [number, number] {
+  const lowerQuartile = quantile(values, 0.25) ?? 0;
+  const upperQuartile = quantile(values, 0.75) ?? 0;
+  const reach = (upperQuartile - lowerQuartile) * FENCE_MULTIPLE;
+  const inliers = values.filter(
+    (value) => value >= lowerQuartile - reach && value <= upperQuartile + reach,
+  );
+  const [low = 0, high = 0] = extent([...inliers, median], (value) => value);
+  return [low, high];
+}
+
+export function includesOutlier(values: readonly number[], median: number | null): boolean {
+  const [low, high] = getDomain(values, median);
+  return values.some((value) => value < low || value > high);
+}
+
+/**
+ * Spreads the typical `values` and the `median` between the positions `start` and `end`, so that
+ * an outlier cannot compress the rest.
+ */
+export function createPeerAxis(
+  values: readonly number[],
+  median: number | null,
+  [start, end]: [number, number],
+): PeerAxis {
+  const [low, high] = getDomain(values, median);
+  const bandLength = OUTLIER_BAND_LENGTH * Math.sign(end - start);
+  const hasLowOutlier = values.some((value) => value < low);
+  const hasHighOutlier = values.some((value) => value > high);
+  const scale = scaleLinear(
+    [low, high],
+    [hasLowOutlier ? start + bandLength : start, hasHighOutlier ? end - bandLength : end],
+  );
+  return {
+    getPosition(value) {
+      if (value < low) return start;
+      return value > high ? end : scale(value);
+    },
+    isOutlier: (value) => value < low || value > high,
+    ticks: scale.ticks(TICK_COUNT),
+    breaks: [
+      ...(hasLowOutlier ? [start + bandLength / 2] : []),
+      ...(hasHighOutlier ? [end - bandLength / 2] : []),
+    ],
+  };
+}

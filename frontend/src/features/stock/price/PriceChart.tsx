@@ -1,0 +1,99 @@
+import { fromEpochDay, type PriceMark, type PricePoints } from '@sanwen/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { G, Path } from 'react-native-svg';
+import { ChartText } from '@/components/charts/Axes';
+import { LineChart, type LineChartGeometry } from '@/components/charts/LineChart';
+import { VALUE_AXIS_WIDTH } from '@/components/charts/plotGeometry';
+import type { TooltipContent } from '@/components/charts/Tooltip';
+import { COLORS } from '@/constants/tokens';
+import { getDirectionTone } from '@/constants/tones';
+import { useFormat } from '@/hooks/useFormat';
+import { buildBarsPath, getVolumeBars, groupMarkBadges, MARK_BADGE_SIZE } from './priceGeometry';
+import { MarkBadges } from './PriceMarks';
+
+const CHART_HEIGHT = 240;
+const VOLUME_HEIGHT = 30;
+const VOLUME_GAP = 6;
+
+interface PriceChartProps {
+  points: PricePoints;
+  isThinned: boolean;
+  marks: PriceMark[];
+  startClose: number;
+  priceLabel: string;
+  color: string;
+  summary: string;
+}
+
+export function PriceChart({
+  points: { days, closes, volumeShares },
+  isThinned,
+  marks,
+  startClose,
+  priceLabel,
+  color,
+  summary,
+}: PriceChartProps): ReactElement {
+  const { t } = useTranslation('stockCharts');
+  const { formatDate, formatLots, formatPercent, formatPrice } = useFormat();
+  const dates = days.map(fromEpochDay);
+  const footerHeight = VOLUME_HEIGHT + VOLUME_GAP + (marks.length > 0 ? MARK_BADGE_SIZE : 0);
+
+  function getTooltip(index: number): TooltipContent {
+    const date = dates[index] ?? '';
+    const close = closes[index] ?? startClose;
+    const changePct = (close / startClose - 1) * 100;
+    return {
+      title: formatDate(date),
+      rows: [
+        { label: priceLabel, value: formatPrice(close) },
+        {
+          label: t('price.sinceStart'),
+          value: formatPercent(changePct, { signed: true }),
+          tone: getDirectionTone(changePct),
+        },
+        {
+          label: t(isThinned ? 'price.meanVolume' : 'price.volume'),
+          value: formatLots(volumeShares[index] ?? null),
+        },
+        ...marks
+          .filter((mark) => mark.date === date)
+          .map(({ kind }) => ({ label: t(`price.markKinds.${kind}`), value: '' })),
+      ],
+    };
+  }
+
+  function renderFooter({ plot, xPositions, shape }: LineChartGeometry): ReactElement {
+    const bottom = plot.bottom + footerHeight;
+    const strip = { ...plot, top: bottom - VOLUME_HEIGHT, bottom };
+    return (
+      <G>
+        <Path d={buildBarsPath(getVolumeBars(xPositions, volumeShares, strip))} fill={COLORS.dim} />
+        <ChartText x={plot.right + VALUE_AXIS_WIDTH} y={bottom - 1} textAnchor="end">
+          {t('price.volumeAxis')}
+        </ChartText>
+        <MarkBadges
+          badges={groupMarkBadges(marks, dates, shape.points, plot)}
+          y={plot.bottom + (MARK_BADGE_SIZE + VOLUME_GAP) / 2}
+        />
+      </G>
+    );
+  }
+
+  return (
+    <LineChart
+      testID="price-chart"
+      dates={dates}
+      values={closes}
+      spacing={isThinned ? 'time' : 'index'}
+      color={color}
+      height={CHART_HEIGHT}
+      footerHeight={footerHeight}
+      baseline={startClose}
+      summary={summary}
+      getTooltip={getTooltip}
+      renderUnderlay={renderFooter}
+    />
+  );
+}

@@ -1,0 +1,102 @@
+import type { PriceMark } from '@sanwen/core';
+import { groups } from 'd3-array';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import Svg, { Circle, G, Path } from 'react-native-svg';
+import { ChartText } from '@/components/charts/Axes';
+import type { Point } from '@/components/charts/plotGeometry';
+import { Column, Row } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { COLORS } from '@/constants/tokens';
+import { useFormat } from '@/hooks/useFormat';
+import { MARK_BADGE_SIZE, type MarkBadge } from './priceGeometry';
+
+const BADGE_RADIUS = MARK_BADGE_SIZE / 2;
+
+/** Shows the kind's symbol, or the count where several marks share the badge. */
+function Badge({ x, y, kinds }: Point & Pick<MarkBadge, 'kinds'>): ReactElement {
+  const { t } = useTranslation('stockCharts');
+  const hasJump = kinds.includes('unexplained_jump');
+  const [kind] = kinds;
+  return (
+    <G>
+      <Circle
+        cx={x}
+        cy={y}
+        r={BADGE_RADIUS - 0.5}
+        fill={hasJump ? COLORS.amberTint : COLORS.raised}
+        stroke={hasJump ? COLORS.amber : COLORS.dim}
+      />
+      <ChartText
+        x={x}
+        y={y + 4}
+        textAnchor="middle"
+        fontWeight="700"
+        fill={hasJump ? COLORS.amber : COLORS.text}
+      >
+        {kind && kinds.length === 1 ? t(`price.markSymbols.${kind}`) : kinds.length}
+      </ChartText>
+    </G>
+  );
+}
+
+/** Badges in a row at `y`, each joined to its days on the price line. */
+export function MarkBadges({ badges, y }: { badges: MarkBadge[]; y: number }): ReactElement {
+  const stems = badges.flatMap(({ x, points }) =>
+    points.map((point) => `M${point.x},${point.y}V${y}H${x}`),
+  );
+  return (
+    <G>
+      <Path d={stems.join('')} fill="none" stroke={COLORS.dim} strokeDasharray={[2, 3]} />
+      {badges.map(({ x, kinds }) => (
+        <Badge key={x} x={x} y={y} kinds={kinds} />
+      ))}
+    </G>
+  );
+}
+
+/** Returns a function that names a mark with its size: "Split, 1 share into 4". */
+function useMarkDescription(): (mark: PriceMark) => string {
+  const { t } = useTranslation('stockCharts');
+  const { formatNumber, formatPercent } = useFormat();
+  return ({ kind, factor }) => {
+    if (kind === 'unexplained_jump') {
+      const change = formatPercent((factor - 1) * 100, { digits: 1, signed: true });
+      return t('price.jumpSize', { change });
+    }
+    if (kind !== 'split') return t(`price.markKinds.${kind}`);
+    const shareCount = formatNumber(Math.max(factor, 1 / factor), { maxDigits: 1 });
+    return t(factor < 1 ? 'price.splitSize' : 'price.reverseSplitSize', { shareCount });
+  };
+}
+
+/** One line for each kind of mark in `marks`. */
+export function MarkLegend({ marks }: { marks: PriceMark[] }): ReactElement {
+  const { t } = useTranslation('stockCharts');
+  const { formatDate } = useFormat();
+  const describeMark = useMarkDescription();
+
+  function describeGroup(kindMarks: PriceMark[]): string {
+    const latestMark = kindMarks.at(-1);
+    if (!latestMark) return '';
+    const date = formatDate(latestMark.date);
+    if (kindMarks.length === 1) return `${describeMark(latestMark)} · ${date}`;
+    const name = t(`price.markKinds.${latestMark.kind}`);
+    return t('price.repeatedMark', { name, markCount: kindMarks.length, date });
+  }
+
+  return (
+    <Column testID="price-marks" gap="$xs">
+      {groups(marks, (mark) => mark.kind).map(([kind, kindMarks]) => (
+        <Row key={kind} gap="$sm" alignItems="flex-start">
+          <Svg width={MARK_BADGE_SIZE} height={MARK_BADGE_SIZE}>
+            <Badge x={BADGE_RADIUS} y={BADGE_RADIUS} kinds={[kind]} />
+          </Svg>
+          <Text variant="small" muted flex={1}>
+            {describeGroup(kindMarks)}
+          </Text>
+        </Row>
+      ))}
+    </Column>
+  );
+}

@@ -1,0 +1,76 @@
+import type { IsoDate } from '@sanwen/core';
+import type { ReactElement, ReactNode } from 'react';
+import { Path } from 'react-native-svg';
+import { Legend } from '@/components/charts/Legend';
+import { LineChart, type LineChartGeometry } from '@/components/charts/LineChart';
+import { buildLineShape } from '@/components/charts/lineGeometry';
+import { Column } from '@/components/Stack';
+import { COLORS } from '@/constants/tokens';
+import { useFormat } from '@/hooks/useFormat';
+
+const CHART_HEIGHT = 128;
+
+export interface IndicatorLine {
+  label: string;
+  values: (number | null)[];
+}
+
+interface IndicatorChartProps {
+  dates: IsoDate[];
+  line: IndicatorLine;
+  /** The smoothed line that accompanies `line`, drawn dashed. */
+  signalLine?: IndicatorLine;
+  decimalCount: number;
+  domainValues: (number | null)[];
+  ticks?: number[];
+  summary: string;
+  renderUnderlay(geometry: LineChartGeometry): ReactNode;
+}
+
+export function IndicatorChart({
+  line,
+  signalLine,
+  decimalCount,
+  ...chartProps
+}: IndicatorChartProps): ReactElement {
+  const { formatDate, formatNumber } = useFormat();
+  const lines = signalLine ? [line, signalLine] : [line];
+  return (
+    <Column gap="$sm">
+      <LineChart
+        {...chartProps}
+        values={line.values}
+        color={COLORS.accent}
+        height={CHART_HEIGHT}
+        hasArea={false}
+        hasGlow={false}
+        getTooltip={(index) => ({
+          title: formatDate(chartProps.dates[index] ?? ''),
+          rows: lines.map(({ label, values }) => ({
+            label,
+            value: formatNumber(values[index] ?? null, { digits: decimalCount }),
+          })),
+        })}
+        renderOverlay={({ xPositions, yScale }) =>
+          signalLine && (
+            <Path
+              d={buildLineShape(xPositions, signalLine.values, yScale).linePath}
+              fill="none"
+              stroke={COLORS.purple}
+              strokeWidth={1.5}
+              strokeDasharray={[4, 2]}
+            />
+          )
+        }
+      />
+      {signalLine && (
+        <Legend
+          items={[
+            { label: line.label, color: COLORS.accent, shape: 'line' },
+            { label: signalLine.label, color: COLORS.purple, shape: 'dashed' },
+          ]}
+        />
+      )}
+    </Column>
+  );
+}
