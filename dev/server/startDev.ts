@@ -1,5 +1,6 @@
 /** `npm run dev [-- --market DIR]`: a database with a published market, the API and the app. */
 import { once } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { runWithProgress } from '@sanwen/backend/cli/progressReporter';
 import { createShutdownSignal } from '@sanwen/backend/cli/shutdownSignal';
 import { ensureDatabase } from '@sanwen/backend/test/support/localPostgres';
@@ -7,6 +8,8 @@ import { type DevApi, startDevApi } from './devApi';
 import { type AppServer, startAppServer } from './launch/appServer';
 import { getDevDatabaseName, prepareDevDatabase } from './launch/devDatabase';
 import { readDevSettings } from './launch/devSettings';
+
+const PARENT_POLL_INTERVAL_MS = 500;
 
 interface RunningServers {
   app?: AppServer;
@@ -38,10 +41,16 @@ async function runServers(servers: RunningServers): Promise<void> {
   await appFailure;
 }
 
+/** npm forwards SIGTERM to its shell, which may exit without passing the signal on. */
+async function waitUntilOrphaned(): Promise<void> {
+  const parentId = process.ppid;
+  while (process.ppid === parentId) await sleep(PARENT_POLL_INTERVAL_MS);
+}
+
 const servers: RunningServers = {};
 const shutdownSignal = createShutdownSignal();
 try {
-  await Promise.race([runServers(servers), once(shutdownSignal, 'abort')]);
+  await Promise.race([runServers(servers), once(shutdownSignal, 'abort'), waitUntilOrphaned()]);
 } catch (error) {
   console.error(`error: ${(error as Error).message}`);
   process.exitCode = 1;

@@ -140,7 +140,8 @@ export function createEnumParser<Value extends string>(
   values: readonly Value[],
 ): CellParser<Value> {
   return (cell) => {
-    const value = values.find((candidate) => candidate.toLowerCase() === cell.toLowerCase());
+    const text = cell.normalize('NFKC').toLowerCase();
+    const value = values.find((candidate) => candidate.toLowerCase() === text);
     if (value === undefined) throw new CellError(`expected one of ${values.join(', ')}`);
     return value;
   };

@@ -50,8 +50,8 @@ export function drawCompany(random: Random, code: string, market: Market): Secur
       random.drawLogNormal(MEDIAN_MARKET_CAP[market], 1.05),
       random.drawUniform(60, 140) * BILLION,
     ),
-    yearlyGrowth: random.drawNormal(isLossMaker ? -0.1 : 0.5 * roe - 0.04, 0.07),
-    beta: random.drawUniform(0.25, 0.85),
+    yearlyGrowth: random.drawNormal(isLossMaker ? -0.1 : 0.5 * roe - 0.05, 0.08),
+    beta: random.drawUniform(0.2, 0.75),
     volatility: random.drawUniform(0.011, 0.026),
     dividendsPerYear: random.drawBoolean(0.04) ? random.drawItem([2, 4] as const) : 1,
   };

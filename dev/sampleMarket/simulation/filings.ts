@@ -34,14 +34,14 @@ export function listStatements(
   const debtRatio = isFinancial
     ? random.drawUniform(0.9, 0.94)
     : clampValue(random.drawNormal(0.52 - 0.6 * business.netMargin, 0.13), 0.2, 0.82);
-  const currentRatio = random.drawUniform(0.6, 1.15) / debtRatio;
+  const currentRatio = random.drawUniform(0.5, 1.1) / debtRatio;
   const expenseRatio = random.drawUniform(0.03, 0.1) + 0.9 * Math.min(business.netMargin, 0.1);
-  const quarterlyInterestRate = random.drawUniform(0.001, 0.004);
+  const quarterlyInterestRate = random.drawUniform(0.001, 0.006);
 
   const filedQuarters = selectFiledYears(timeline, quarters)
     .filter(({ filingDate }) => filingDate <= timeline.lastDate)
     .map((quarter) => {
-      const nonCashItems = quarter.revenue * random.drawNormal(0.03, 0.08);
+      const nonCashItems = quarter.revenue * random.drawNormal(0.01, 0.13);
       return { ...quarter, cashFlow: quarter.netIncome + nonCashItems };
     });
 
