@@ -17,7 +17,7 @@ import { useTones } from '@/hooks/useTones';
 import { accumulateFlows, DAILY_CHART_HEIGHT, layOutDailyFlows } from './flowGeometry';
 import { buildFlowSweeps } from './flowSweeps';
 
-const PANEL_TICK_COUNT = 2;
+const PANEL_TICK_COUNT = 3;
 
 interface DailyFlowChartProps {
   dates: IsoDate[];

@@ -1,6 +1,10 @@
-import { type FlowWindowSummary, type Investor, INVESTORS, SHARES_PER_LOT } from '@sanwen/core';
-import { extent } from 'd3-array';
-import { scaleLinear } from 'd3-scale';
+import {
+  type FlowWindowSummary,
+  type Investor,
+  type InvestorNets,
+  INVESTORS,
+  SHARES_PER_LOT,
+} from '@sanwen/core';
 import { getBands, getBarBounds } from '@/components/charts/barGeometry';
 import { buildLineShape, type LineShape } from '@/components/charts/lineGeometry';
 import {
@@ -18,8 +22,9 @@ export interface FlowBar {
 const HEADING_HEIGHT = 28;
 const ROW_HEIGHT = 20;
 const BAR_HEIGHT = 12;
+const MIN_BAR_LENGTH = 2;
 const LABEL_WIDTH = 62;
-const VALUE_WIDTH = 90;
+const VALUE_WIDTH = 86;
 export const WINDOW_GROUP_HEIGHT = HEADING_HEIGHT + INVESTORS.length * ROW_HEIGHT + 10;
 
 export interface WindowRow extends FlowBar {
@@ -38,41 +43,31 @@ export interface WindowBarsGeometry {
   }[];
 }
 
-/** Horizontal bars for each window and investor, all on one scale. */
+/** Horizontal bars for each window and investor. Each window has its own scale. */
 export function layOutWindowBars(windows: FlowWindowSummary[], width: number): WindowBarsGeometry {
-  const nets = windows.flatMap(({ netShares }) => Object.values(netShares ?? {}) as number[]);
-  const [low = 0, high = 0] = extent([0, ...nets]);
-  const xScale = scaleLinear(
-    [low, high],
-    [LABEL_WIDTH, Math.max(LABEL_WIDTH, width - VALUE_WIDTH)],
-  );
-  const zeroX = xScale(0);
+  const maxLength = Math.max(MIN_BAR_LENGTH, (width - LABEL_WIDTH - VALUE_WIDTH) / 2);
+  const zeroX = LABEL_WIDTH + maxLength;
 
-  function layOutRow(investor: Investor, netShares: number, centerY: number): WindowRow {
-    const length = netShares === 0 ? 0 : Math.max(2, Math.abs(xScale(netShares) - zeroX));
-    const left = netShares > 0 ? zeroX : zeroX - length;
-    return {
-      investor,
-      netShares,
-      centerY,
-      bounds: {
-        left,
-        right: left + length,
-        top: centerY - BAR_HEIGHT / 2,
-        bottom: centerY + BAR_HEIGHT / 2,
-      },
-    };
+  function layOutRows(nets: InvestorNets, rowsTop: number): WindowRow[] {
+    const largestNet = Math.max(...Object.values(nets).map(Math.abs));
+    return INVESTORS.map((investor, index) => {
+      const netShares = nets[investor];
+      const length =
+        netShares === 0
+          ? 0
+          : Math.max(MIN_BAR_LENGTH, (Math.abs(netShares) / largestNet) * maxLength);
+      const left = netShares > 0 ? zeroX : zeroX - length;
+      const centerY = rowsTop + (index + 0.5) * ROW_HEIGHT;
+      const top = centerY - BAR_HEIGHT / 2;
+      const bounds = { left, right: left + length, top, bottom: top + BAR_HEIGHT };
+      return { investor, netShares, centerY, bounds };
+    });
   }
 
   const groups = windows.map((window, windowIndex) => {
     const top = windowIndex * WINDOW_GROUP_HEIGHT;
     const rowsTop = top + HEADING_HEIGHT;
-    const { netShares } = window;
-    const rows = netShares
-      ? INVESTORS.map((investor, index) =>
-          layOutRow(investor, netShares[investor], rowsTop + (index + 0.5) * ROW_HEIGHT),
-        )
-      : [];
+    const rows = window.netShares ? layOutRows(window.netShares, rowsTop) : [];
     return { window, top, rowsTop, bottom: rowsTop + INVESTORS.length * ROW_HEIGHT, rows };
   });
   return { zeroX, groups };
