@@ -13,7 +13,7 @@ export async function renderApp(
   await AsyncStorage.clear();
   await AsyncStorage.setItem('preferences', serializeStoredValue({ hasAcceptedDisclaimer: true }));
   const runtime = createRuntime({ tokenStore: createMemoryTokenStore(), ...services } as Services);
-  renderRouter('./src/app', {
+  renderRouter('./frontend/src/app', {
     initialUrl,
     wrapper: ({ children }) => <RuntimeContext value={runtime}>{children}</RuntimeContext>,
   });
