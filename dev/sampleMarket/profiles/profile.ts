@@ -46,8 +46,8 @@ export interface SecurityProfile extends Pick<
   lastDayReturn?: number;
   /** The share of earlier days whose P/E must be below the last one. */
   targetPePercentile?: number;
-  /** Extra log earnings for each year into the past. Calibrated to `targetPePercentile`. */
-  pastEarningsSlope?: number;
+  /** Added to the log of earnings in all but recent years. Calibrated to `targetPePercentile`. */
+  pastEarningsShift?: number;
   /** On the last day, a foreign streak of this sign reaches three days and turns the verdict. */
   flowReversalSign?: 1 | -1;
   /** Schedules an ex-dividend date and, for a company, a conference within the next week. */

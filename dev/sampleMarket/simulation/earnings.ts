@@ -15,7 +15,7 @@ const REVENUE_SHARE_OF_CYCLE = 0.7;
 const LOSS_PERIOD_YEARS = 2;
 /** The multiple of its normal earnings at which a loss-maker trades. */
 const LOSS_MAKER_NORMAL_PE = 22;
-/** `pastEarningsSlope` leaves the years that the health checks read unchanged. */
+/** `pastEarningsShift` leaves the years that the health checks read unchanged. */
 const RECENT_YEARS = 2;
 
 export interface BusinessMonth {
@@ -104,7 +104,7 @@ function getNormalRevenue({ model, profile, getLogTrend }: Timeline, month: stri
   return Math.exp(
     getLogTrend(yearOffset) +
       REVENUE_SHARE_OF_CYCLE * profile.beta * model.getEconomicCycle(date) +
-      (profile.pastEarningsSlope ?? 0) * pastYearCount,
+      (profile.pastEarningsShift ?? 0) * Math.tanh(pastYearCount / 4),
   );
 }
 

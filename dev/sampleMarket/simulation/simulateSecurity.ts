@@ -12,7 +12,7 @@ import { listRevenue, listStatements } from './filings';
 import { simulateFlows } from './flows';
 import { createTimeline, type Timeline } from './timeline';
 
-const MAX_EARNINGS_SLOPE = 0.4;
+const MAX_EARNINGS_SHIFT = 1.5;
 const BISECTION_STEP_COUNT = 18;
 
 /** The tables whose size does not grow with the number of trading days. */
@@ -54,20 +54,20 @@ export function simulatePeRatios(model: MarketModel, profile: SecurityProfile): 
   return listPeRatios(timeline, quarters, closes);
 }
 
-/** Finds `pastEarningsSlope` by bisection: higher past earnings put more days below today's P/E. */
+/** Finds `pastEarningsShift` by bisection: higher past earnings put more days below today's P/E. */
 export function calibrateValuation(model: MarketModel, profile: SecurityProfile): SecurityProfile {
   if (profile.targetPePercentile === undefined) return profile;
-  let [lowerSlope, upperSlope] = [-MAX_EARNINGS_SLOPE, MAX_EARNINGS_SLOPE];
+  let [lowerShift, upperShift] = [-MAX_EARNINGS_SHIFT, MAX_EARNINGS_SHIFT];
   for (let step = 0; step < BISECTION_STEP_COUNT; step++) {
-    const pastEarningsSlope = (lowerSlope + upperSlope) / 2;
-    const rows = simulatePeRatios(model, { ...profile, pastEarningsSlope });
+    const pastEarningsShift = (lowerShift + upperShift) / 2;
+    const rows = simulatePeRatios(model, { ...profile, pastEarningsShift });
     const ratios = rows.map((row) => row.pe).filter((pe) => pe !== null);
     const lastRatio = getItem(ratios, -1);
     const percentile = ratios.filter((pe) => pe < lastRatio).length / (ratios.length - 1);
-    if (percentile < profile.targetPePercentile) lowerSlope = pastEarningsSlope;
-    else upperSlope = pastEarningsSlope;
+    if (percentile < profile.targetPePercentile) lowerShift = pastEarningsShift;
+    else upperShift = pastEarningsShift;
   }
-  return { ...profile, pastEarningsSlope: upperSlope };
+  return { ...profile, pastEarningsShift: upperShift };
 }
 
 function simulateFundamentals(timeline: Timeline): {
