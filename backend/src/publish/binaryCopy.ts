@@ -10,19 +10,36 @@ const FILE_HEADER_BYTES = 19;
 const ARRAY_HEADER_BYTES = 20;
 const LENGTH_PREFIX_BYTES = 4;
 const FIELD_COUNT_BYTES = 2;
+/** Several rows' worth, so that few bytes are copied twice as the start of an unfinished row. */
+const MIN_BATCH_BYTES = 1024 * 1024;
 const POSTGRES_EPOCH_DAY = toEpochDay('2000-01-01');
 
 export async function* parseCopyRows(chunks: AsyncIterable<Buffer>): AsyncGenerator<CopyRow> {
-  let unread = Buffer.alloc(0);
+  let unread: Buffer[] = [];
   let offset = FILE_HEADER_BYTES;
-  for await (const chunk of chunks) {
-    unread = Buffer.concat([unread, chunk]);
-    for (let row = parseRow(unread, offset); row; row = parseRow(unread, offset)) {
-      unread = unread.subarray(row.endOffset);
-      offset = 0;
+  for await (const batch of batchChunks(chunks)) {
+    const buffer = Buffer.concat([...unread, ...batch]);
+    for (let row = parseRow(buffer, offset); row; row = parseRow(buffer, offset)) {
+      offset = row.endOffset;
       yield row.fields;
     }
+    unread = [buffer.subarray(offset)];
+    offset = 0;
   }
+}
+
+async function* batchChunks(chunks: AsyncIterable<Buffer>): AsyncGenerator<Buffer[]> {
+  let batch: Buffer[] = [];
+  let byteCount = 0;
+  for await (const chunk of chunks) {
+    batch.push(chunk);
+    byteCount += chunk.length;
+    if (byteCount < MIN_BATCH_BYTES) continue;
+    yield batch;
+    batch = [];
+    byteCount = 0;
+  }
+  yield batch;
 }
 
 /** Returns undefined when `buffer` ends before the row does, or at the trailer. */

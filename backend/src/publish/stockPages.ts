@@ -3,10 +3,10 @@ import { setImmediate } from 'node:timers/promises';
 import { promisify } from 'node:util';
 import zlib from 'node:zlib';
 import {
-  buildPaidPage,
+  buildPaidFields,
   buildPeerGroup,
   type FreeStockPage,
-  type PaidStockPage,
+  type PaidStockFields,
   type PriceMark,
   type IsoDate,
   type StockHeader,
@@ -18,11 +18,13 @@ const gzip = promisify(zlib.gzip);
 
 /** Enough to keep the thread pool compressing while this thread serialises. */
 const COMPRESSION_CONCURRENCY = 16;
+/** A quarter faster than the default level, for 3% more bytes. */
+const GZIP_OPTIONS = { level: 4 };
 
 interface PageCuts {
   header: StockHeader;
   free: FreeStockPage;
-  paid: PaidStockPage;
+  paidFields: PaidStockFields;
 }
 
 interface CompressedPage {
@@ -75,7 +77,7 @@ async function* cutPages(snapshots: AsyncIterable<StockSnapshot>): AsyncGenerato
       yield {
         header: snapshot.header,
         free: snapshot.page,
-        paid: buildPaidPage(snapshot, peerGroup),
+        paidFields: buildPaidFields(snapshot, peerGroup),
       };
       await setImmediate();
     }
@@ -99,10 +101,19 @@ async function* groupByIndustry(
 }
 
 async function compressPage(cuts: PageCuts): Promise<CompressedPage> {
+  const freeJson = Buffer.from(JSON.stringify(cuts.free));
+  const paidJson = appendJsonFields(freeJson, cuts.paidFields);
   const [free, paid] = await Promise.all([
-    gzip(JSON.stringify(cuts.free)),
-    gzip(JSON.stringify(cuts.paid)),
+    gzip(freeJson, GZIP_OPTIONS),
+    gzip(paidJson, GZIP_OPTIONS),
   ]);
   const { price } = cuts.free;
   return { header: cuts.header, priceMarks: price.isAvailable ? price.marks : [], free, paid };
+}
+
+/** Adds `fields` to a serialised object without serialising it again. Neither may be empty. */
+function appendJsonFields(objectJson: Buffer, fields: object): Buffer {
+  const withoutClosingBrace = objectJson.subarray(0, -1);
+  const withoutOpeningBrace = JSON.stringify(fields).slice(1);
+  return Buffer.concat([withoutClosingBrace, Buffer.from(`,${withoutOpeningBrace}`)]);
 }

@@ -14,7 +14,7 @@ export function fromEpochDay(day: EpochDay): IsoDate {
 
 /** Returns the first day followed by each day's difference from the one before. */
 export function encodeDayDeltas(days: readonly EpochDay[]): number[] {
-  return days.map((day, index) => day - (days[index - 1] ?? 0));
+  return days.map((day, index) => (index === 0 ? day : day - (days[index - 1] ?? NaN)));
 }
 
 export function decodeDayDeltas(dayDeltas: readonly number[]): EpochDay[] {

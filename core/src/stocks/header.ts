@@ -19,11 +19,12 @@ export const stockHeaderSchema = editionStampSchema.extend({
   market: z.enum(MARKETS),
   kind: z.enum(SECURITY_KINDS),
   industry: z.string().nullable(),
-  /** `suspended` covers every security without a trade on its board's latest reported day. */
+  /** `suspended`: no trade on its board's latest reported day (emerging: for a month before it). */
   status: z.enum(['trading', 'suspended', 'delisted', 'no_prices']),
   close: z.number().nullable(),
   /** The day of `close`; earlier than `asOf` when the security has no bar on `asOf`. */
   closeDate: isoDateSchema.nullable(),
+  /** Against the reference price of `closeDate`. */
   change: z.number().nullable(),
   changePct: z.number().nullable(),
   verdicts: verdictsSchema,

@@ -2,7 +2,13 @@
 
 export const TWD_PER_THOUSAND = 1000;
 
-/** Returns `column[index]`, or NaN when `index` is out of range. */
+/** A table, because `**` would dominate the cost of rounding a series. */
+const POWERS_OF_TEN = [1, 1e1, 1e2, 1e3, 1e4, 1e5, 1e6, 1e7, 1e8, 1e9, 1e10];
+
+/**
+ * Returns `column[index]`, or NaN when `index` is out of range. Loops over whole columns index
+ * them directly instead, since V8 boxes the results of this shared function.
+ */
 export function getValueAt(column: ArrayLike<number>, index: number): number {
   return column[index] ?? NaN;
 }
@@ -13,7 +19,7 @@ export function getLastValue(column: ArrayLike<number>): number {
 }
 
 export function roundFigure(value: number, decimalCount = 4): number {
-  const scale = 10 ** decimalCount;
+  const scale = POWERS_OF_TEN[decimalCount] ?? NaN;
   // Adding 0 turns -0 into 0.
   return Math.round(value * scale) / scale + 0;
 }

@@ -3,7 +3,7 @@ import { createAbsentSection, explainMissingCompanyData } from './absence';
 import type { StockHeader } from './header';
 import { toFigure } from './numbers';
 import type { Peer, PeersSection } from './schemas/companySections';
-import type { PaidStockPage } from './schemas/page';
+import type { PaidStockFields } from './schemas/page';
 import type { AbsentSection } from './schemas/section';
 import type { StockSnapshot } from './snapshot';
 import { MAX_PEER_COUNT } from './thresholds';
@@ -39,7 +39,7 @@ export function buildPeerGroup(snapshots: PeerSource[]): PeerGroup {
 export function buildPeersSection(
   { header, marketCap }: PeerSource,
   group: PeerGroup,
-): PaidStockPage['peers'] {
+): PaidStockFields['peers'] {
   const ineligibility = explainIneligibility(header);
   if (ineligibility) return ineligibility;
   const others = group.companies.filter((peer) => peer.code !== header.code);

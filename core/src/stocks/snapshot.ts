@@ -22,7 +22,7 @@ import { computeTechnicalFields } from './prices/technicals';
 import { computeTenYearFields } from './prices/tenYear';
 import { findTradingRange } from './prices/tradingRange';
 import { buildYearlyReturnsSection } from './prices/yearlyReturns';
-import type { FreeStockPage, PaidStockPage, TechnicalFields } from './schemas/page';
+import type { FreeStockPage, PaidStockFields, TechnicalFields } from './schemas/page';
 import type { InvestorNets } from './schemas/verdictSections';
 import { getTradingStatus } from './status';
 import type { BarColumns, StockHistory } from './stockHistory';
@@ -103,12 +103,9 @@ export function computeSnapshot(history: StockHistory, market: MarketContext): S
   };
 }
 
-export function buildPaidPage(snapshot: StockSnapshot, peerGroup: PeerGroup): PaidStockPage {
-  return {
-    ...snapshot.page,
-    ...snapshot.technicalFields,
-    peers: buildPeersSection(snapshot, peerGroup),
-  };
+/** Returns what the paid cut adds to `snapshot.page`. */
+export function buildPaidFields(snapshot: StockSnapshot, peerGroup: PeerGroup): PaidStockFields {
+  return { ...snapshot.technicalFields, peers: buildPeersSection(snapshot, peerGroup) };
 }
 
 function buildHeader(

@@ -1,5 +1,3 @@
-import { getValueAt } from './numbers';
-
 interface ThinningOptions {
   startIndex: number;
   bucketCount: number;
@@ -15,7 +13,7 @@ export function selectThinnedIndexes(
   values: Float64Array,
   { startIndex, bucketCount, requiredIndexes }: ThinningOptions,
 ): number[] {
-  const indexes = new Set([startIndex, values.length - 1, ...requiredIndexes]);
+  const indexes = [startIndex, values.length - 1, ...requiredIndexes];
   const bucketSize = Math.ceil((values.length - startIndex) / bucketCount);
   for (let bucketStart = startIndex; bucketStart < values.length; bucketStart += bucketSize) {
     const bucketEnd = Math.min(bucketStart + bucketSize, values.length);
@@ -24,7 +22,7 @@ export function selectThinnedIndexes(
     let min = Infinity;
     let max = -Infinity;
     for (let index = bucketStart; index < bucketEnd; index++) {
-      const value = getValueAt(values, index);
+      const value = values[index] ?? NaN;
       if (value < min) {
         min = value;
         minIndex = index;
@@ -34,9 +32,15 @@ export function selectThinnedIndexes(
         maxIndex = index;
       }
     }
-    indexes.add(minIndex).add(maxIndex);
+    indexes.push(minIndex, maxIndex);
   }
-  return [...indexes]
-    .filter((index) => index >= startIndex && !Number.isNaN(getValueAt(values, index)))
-    .sort((left, right) => left - right);
+
+  const selected: number[] = [];
+  let previousIndex = startIndex - 1;
+  for (const index of new Int32Array(indexes).sort()) {
+    if (index <= previousIndex || !Number.isFinite(values[index])) continue;
+    selected.push(index);
+    previousIndex = index;
+  }
+  return selected;
 }

@@ -1,6 +1,7 @@
 import { range, sum } from 'd3-array';
 import { getYear, type IsoDate } from '../../dates';
 import type { Dividend } from '../../history';
+import { getFirstKnownDividendYear } from '../dividends';
 import {
   formatMonthIndex,
   indexRevenue,
@@ -43,7 +44,7 @@ export function runHealthChecks(history: StockHistory, asOf: IsoDate): HealthChe
   const statements = toFilings(indexStatements(history.statements), formatQuarterIndex);
   const revenue = toFilings(indexRevenue(history.revenue), formatMonthIndex);
   const dividends = {
-    data: history.dividends,
+    data: { payouts: history.dividends, firstKnownYear: getFirstKnownDividendYear(history, asOf) },
     latestPeriod: getYear(asOf) - 1,
     formatPeriod: String,
   };
@@ -80,15 +81,14 @@ function measureRevenueGrowth(revenue: RevenueByMonth, month: MonthIndex): Measu
   };
 }
 
-/** A year without a record is unpaid. */
-function getYearDividend(dividends: Dividend[], year: number): HealthInput {
-  const cash = sum(dividends, (dividend) => (dividend.year === year ? dividend.cashPerShare : 0));
-  return {
-    name: 'cashDividend',
-    period: String(year),
-    value: roundFigure(cash),
-    unit: 'twdPerShare',
-  };
+/** A year without a record is unpaid, unless it precedes `firstKnownYear`. */
+function getYearDividend(
+  { payouts, firstKnownYear }: { payouts: Dividend[]; firstKnownYear: number },
+  year: number,
+): HealthInput {
+  const cash = sum(payouts, (payout) => (payout.year === year ? payout.cashPerShare : 0));
+  const value = year < firstKnownYear ? null : roundFigure(cash);
+  return { name: 'cashDividend', period: String(year), value, unit: 'twdPerShare' };
 }
 
 function listTrendPeriods({ latestPeriod }: Filings<unknown>): number[] {

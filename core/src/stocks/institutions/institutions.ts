@@ -46,6 +46,8 @@ function summarizeWindow(
   const startDate = fromEpochDay(getValueAt(daily.days.slice(-dayCount), 0));
   const netShares = sumReportedFlows(daily, dayCount);
   const volumeShares = sumVolumeOnDays(history.bars, new Set(reportedDays), dayCount);
+  // Dealers also create and redeem fund units off the exchange, so a net can exceed the volume.
+  const isWithinVolume = Object.values(netShares).every((net) => Math.abs(net) <= volumeShares);
   return {
     dayCount,
     reportedDayCount: reportedDays.length,
@@ -53,7 +55,7 @@ function summarizeWindow(
     netShares: hasReport ? netShares : null,
     volumeShares: hasReport && history.bars.days.length > 0 ? volumeShares : null,
     netPctOfVolume:
-      volumeShares > 0
+      volumeShares > 0 && isWithinVolume
         ? mapInvestors((investor) => roundFigure((netShares[investor] * 100) / volumeShares))
         : null,
     spansShareEvent: listEffectiveEvents(history).some(

@@ -10,7 +10,7 @@ export interface AdjustedDividend extends Dividend {
   adjustedCashPerShare: number;
 }
 
-export function multiplyFactors(events: ShareEvent[]): number {
+function multiplyFactors(events: ShareEvent[]): number {
   return events.reduce((product, event) => product * event.factor, 1);
 }
 
@@ -25,21 +25,21 @@ export function adjustBars(history: StockHistory): BarColumns {
   const events = listEffectiveEvents(history);
   if (events.length === 0) return bars;
 
-  const factors = new Float64Array(bars.days.length).fill(1);
-  let startIndex = 0;
-  events.forEach((event, eventIndex) => {
-    const endIndex = bisectLeft(bars.days, toEpochDay(event.exDate));
-    factors.fill(multiplyFactors(events.slice(eventIndex)), startIndex, endIndex);
-    startIndex = endIndex;
-  });
-  const adjustPrice = (price: number, index: number): number => price * getValueAt(factors, index);
-  return {
-    days: bars.days,
-    highs: bars.highs.map(adjustPrice),
-    lows: bars.lows.map(adjustPrice),
-    closes: bars.closes.map(adjustPrice),
-    volumeShares: bars.volumeShares.map((volume, index) => volume / getValueAt(factors, index)),
-  };
+  const highs = bars.highs.slice();
+  const lows = bars.lows.slice();
+  const closes = bars.closes.slice();
+  const volumeShares = bars.volumeShares.slice();
+  for (const { exDate, factor } of events) {
+    const earlierBarCount = bisectLeft(bars.days, toEpochDay(exDate));
+    for (const prices of [highs, lows, closes]) scaleValues(prices, earlierBarCount, factor);
+    scaleValues(volumeShares, earlierBarCount, 1 / factor);
+  }
+  return { days: bars.days, highs, lows, closes, volumeShares };
+}
+
+/** Multiplies the first `count` of `values` by `factor`, in place. */
+function scaleValues(values: Float64Array, count: number, factor: number): void {
+  for (let index = 0; index < count; index++) values[index] = (values[index] ?? NaN) * factor;
 }
 
 /** A dividend without a date counts as paid before that year's events. */

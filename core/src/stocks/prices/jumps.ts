@@ -31,15 +31,16 @@ export function findUnexplainedJumps(
   const listingIndex = security.listedDate
     ? bisectLeft(bars.days, toEpochDay(security.listedDate))
     : 0;
-  const eventIndexes = new Set(
-    history.shareEvents.map((event) => bisectLeft(bars.days, toEpochDay(event.exDate))),
-  );
+  // A split or reduction that the price did not follow is as suspect as a move without one.
+  const eventIndexes = history.shareEvents
+    .filter((event) => event.kind !== 'ex_rights')
+    .map((event) => bisectLeft(bars.days, toEpochDay(event.exDate)));
 
   const jumps: UnexplainedJump[] = [];
   for (let index = listingIndex + UNLIMITED_LISTING_BARS; index < bars.days.length; index++) {
-    const close = getValueAt(bars.closes, index);
-    const isWithinLimit = Math.abs(close / getValueAt(bars.closes, index - 1) - 1) <= DAILY_LIMIT;
-    if (isWithinLimit && !eventIndexes.has(index)) continue;
+    const close = bars.closes[index] ?? NaN;
+    const isWithinLimit = Math.abs(close / (bars.closes[index - 1] ?? NaN) - 1) <= DAILY_LIMIT;
+    if (isWithinLimit && !eventIndexes.includes(index)) continue;
     const ratio = close / computeReferencePrice(history, index);
     const { min, max } = getRatioBounds(history, market, index);
     if (Number.isFinite(ratio) && (ratio < min || ratio > max)) {

@@ -1,6 +1,7 @@
 import { bisectLeft, range, sort } from 'd3-array';
 import {
   encodeDayDeltas,
+  type EpochDay,
   findDayIndex,
   fromEpochDay,
   subtractMonths,
@@ -124,20 +125,25 @@ function listMarks({ bars, events, jumps }: PriceChartInput): BarMark[] {
 }
 
 function buildSeries(bars: BarColumns, barIndexes: number[]): PriceSeries {
-  return {
-    dayDeltas: encodeDayDeltas(barIndexes.map((barIndex) => getValueAt(bars.days, barIndex))),
-    closes: barIndexes.map((barIndex) => roundFigure(getValueAt(bars.closes, barIndex))),
-    volumeShares: barIndexes.map((barIndex, pointIndex) => {
-      const previousBarIndex = barIndexes[pointIndex - 1] ?? barIndex - 1;
-      return Math.round(
-        sumVolume(bars, previousBarIndex + 1, barIndex + 1) / (barIndex - previousBarIndex),
-      );
-    }),
-  };
+  const days: EpochDay[] = [];
+  const closes: number[] = [];
+  const volumeShares: number[] = [];
+  let [volumeStartIndex = 0] = barIndexes;
+  for (const barIndex of barIndexes) {
+    days.push(bars.days[barIndex] ?? NaN);
+    closes.push(roundFigure(bars.closes[barIndex] ?? NaN));
+    volumeShares.push(computeMeanVolume(bars, volumeStartIndex, barIndex + 1));
+    volumeStartIndex = barIndex + 1;
+  }
+  return { dayDeltas: encodeDayDeltas(days), closes, volumeShares };
 }
 
-function sumVolume({ volumeShares }: BarColumns, startIndex: number, endIndex: number): number {
+function computeMeanVolume(
+  { volumeShares }: BarColumns,
+  startIndex: number,
+  endIndex: number,
+): number {
   let total = 0;
-  for (let index = startIndex; index < endIndex; index++) total += getValueAt(volumeShares, index);
-  return total;
+  for (let index = startIndex; index < endIndex; index++) total += volumeShares[index] ?? NaN;
+  return Math.round(total / (endIndex - startIndex));
 }

@@ -29,9 +29,8 @@ function getMacdZone(macd: number, signal: number): TechnicalsSection['zones']['
 }
 
 function toChartColumn(values: Float64Array, decimalCount: number): (number | null)[] {
-  return Array.from(values.subarray(-TECHNICAL_CHART_BARS), (value) =>
-    toFigure(value, decimalCount),
-  );
+  const recentValues = [...values.subarray(-TECHNICAL_CHART_BARS)];
+  return recentValues.map((value) => toFigure(value, decimalCount));
 }
 
 export function computeTechnicalFields(

@@ -27,7 +27,7 @@ export function computeTenYearFields(
   jumps: UnexplainedJump[],
 ): TenYearFields {
   const { high, low } = range;
-  // An emerging stock's average price can lie outside its published high and low.
+  // A close published outside its day's range must not give a position outside 0–1.
   const close = Math.min(Math.max(getLastValue(bars.closes), low), high);
   return {
     tenYearHigh: toFigure(high),

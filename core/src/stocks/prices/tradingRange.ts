@@ -30,8 +30,8 @@ export function findTradingRange(
   let highIndex = startIndex;
   let lowIndex = startIndex;
   for (let index = startIndex; index < days.length; index++) {
-    if (getValueAt(highs, index) >= getValueAt(highs, highIndex)) highIndex = index;
-    if (getValueAt(lows, index) <= getValueAt(lows, lowIndex)) lowIndex = index;
+    if ((highs[index] ?? NaN) >= (highs[highIndex] ?? NaN)) highIndex = index;
+    if ((lows[index] ?? NaN) <= (lows[lowIndex] ?? NaN)) lowIndex = index;
   }
   return {
     startIndex,

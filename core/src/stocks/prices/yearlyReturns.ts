@@ -2,13 +2,13 @@ import { range, sum } from 'd3-array';
 import { getYear } from '../../dates';
 import type { Security } from '../../history';
 import { createAbsentSection } from '../absence';
+import { getFirstKnownDividendYear } from '../dividends';
 import { findDayIndex, fromEpochDay, toEpochDay } from '../epochDays';
 import type { MarketContext } from '../marketContext';
 import { computeChangePct, getLastValue, getValueAt, roundFigure, toFigure } from '../numbers';
 import type { FreeStockPage } from '../schemas/page';
 import type { YearlyReturn } from '../schemas/priceSections';
 import type { BarColumns } from '../stockHistory';
-import { HEALTH_CHECK_DIVIDEND_YEARS } from '../thresholds';
 import type { AdjustedDividend } from './adjustment';
 import type { UnexplainedJump } from './jumps';
 
@@ -42,12 +42,6 @@ function findYearEndIndex({ days }: BarColumns, year: number): number {
   return getValueAt(days, barIndex) >= toEpochDay(`${year}-01-01`) ? barIndex : -1;
 }
 
-/** Returns the first year in which the lack of a dividend record means that none was paid. */
-function getFirstKnownDividendYear({ security, market, dividends }: YearlyReturnsInput): number {
-  const recordedYearCount = security.kind === 'stock' ? HEALTH_CHECK_DIVIDEND_YEARS : 1;
-  return Math.min(getYear(market.asOf) - recordedYearCount, dividends[0]?.year ?? Infinity);
-}
-
 function computeYearlyReturn(
   input: YearlyReturnsInput,
   year: number,
@@ -61,7 +55,7 @@ function computeYearlyReturn(
 
   const payouts = dividends.filter((dividend) => dividend.year === year);
   const isDividendKnown =
-    payouts.length > 0 || (hasStart && year >= getFirstKnownDividendYear(input));
+    payouts.length > 0 || (hasStart && year >= getFirstKnownDividendYear(input, input.market.asOf));
   const cash = isDividendKnown ? sum(payouts, (payout) => payout.cashPerShare) : NaN;
   const adjustedCash = isDividendKnown
     ? sum(payouts, (payout) => payout.adjustedCashPerShare)

@@ -67,6 +67,7 @@ const technicalFieldsSchema = z.object({
 export type TechnicalFields = z.infer<typeof technicalFieldsSchema>;
 
 const paidFieldsSchema = technicalFieldsSchema.extend({ peers: allowAbsence(peersSectionSchema) });
+export type PaidStockFields = z.infer<typeof paidFieldsSchema>;
 
 export const paidStockPageSchema = freeStockPageSchema.extend(paidFieldsSchema.shape);
 export type PaidStockPage = z.infer<typeof paidStockPageSchema>;

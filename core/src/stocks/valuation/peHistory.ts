@@ -1,5 +1,5 @@
 /** The chart of a P/E history and the limits of what it covers. */
-import { bisectLeft, quantileSorted, sort } from 'd3-array';
+import { bisectLeft, quickselect } from 'd3-array';
 import { getYear } from '../../dates';
 import type { Security } from '../../history';
 import { encodeDayDeltas, type EpochDay, fromEpochDay, toEpochDay } from '../epochDays';
@@ -41,21 +41,34 @@ export function describePeHistory(
   };
 }
 
-/** `valueCount` is how many of `values` are not NaN. */
-export function computePeBands(
-  values: Float64Array,
-  valueCount: number,
-): ValuationSection['bands'] {
-  if (valueCount === 0) return null;
-  // A typed array sorts NaN last.
-  const sortedValues = Array.from(values.slice().sort().subarray(0, valueCount));
-  const getBand = (percentile: number): number =>
-    roundFigure(quantileSorted(sortedValues, percentile / 100) ?? NaN, 2);
-  return {
-    cheap: getBand(VALUATION_PERCENTILES.cheap),
-    median: getBand(50),
-    expensive: getBand(VALUATION_PERCENTILES.expensive),
+/** Each band is a value of `values`, by the rank at which the verdict changes. */
+export function computePeBands(values: Float64Array): ValuationSection['bands'] {
+  const published = dropUnpublished(values);
+  if (published.length === 0) return null;
+  const selectBand = (percentile: number): number => {
+    const rank = Math.floor((published.length * percentile) / 100);
+    return getValueAt(quickselect(published, rank, 0, Infinity, compareNumbers), rank);
   };
+  return {
+    median: selectBand(50),
+    cheap: selectBand(VALUATION_PERCENTILES.cheap),
+    expensive: selectBand(VALUATION_PERCENTILES.expensive),
+  };
+}
+
+function compareNumbers(left: number, right: number): number {
+  return left - right;
+}
+
+/** `Float64Array.prototype.filter` is several times slower than this loop. */
+function dropUnpublished(values: Float64Array): Float64Array {
+  const published = new Float64Array(values.length);
+  let count = 0;
+  for (let index = 0; index < values.length; index++) {
+    const value = values[index] ?? NaN;
+    if (!Number.isNaN(value)) published[count++] = value;
+  }
+  return published.subarray(0, count);
 }
 
 function findGaps({ days, values }: PeColumns): Gap[] {
@@ -63,12 +76,12 @@ function findGaps({ days, values }: PeColumns): Gap[] {
   let unpublishedRun: Gap | undefined;
   let previousDay = getValueAt(days, 0);
   for (let index = 0; index < days.length; index++) {
-    const day = getValueAt(days, index);
+    const day = days[index] ?? NaN;
     if (day - previousDay > MAX_BREAK_DAYS) {
       gaps.push({ startDay: previousDay + 1, endDay: day - 1, kind: 'missing' });
       unpublishedRun = undefined;
     }
-    if (!Number.isNaN(getValueAt(values, index))) {
+    if (!Number.isNaN(values[index])) {
       unpublishedRun = undefined;
     } else if (unpublishedRun) {
       unpublishedRun.endDay = day;
@@ -110,16 +123,10 @@ function buildSeries({ days, values }: PeColumns, gaps: Gap[]): ValuationSection
       bisectLeft(days, gap.endDay + 1),
     ]),
   });
-  const points = sort(
-    [
-      ...indexes.map((index) => ({
-        day: getValueAt(days, index),
-        value: getValueAt(values, index),
-      })),
-      ...gaps.map((gap) => ({ day: gap.startDay, value: null })),
-    ],
-    (left, right) => left.day - right.day,
-  );
+  const points = [
+    ...indexes.map((index) => ({ day: days[index] ?? NaN, value: values[index] ?? null })),
+    ...gaps.map((gap) => ({ day: gap.startDay, value: null })),
+  ].sort((left, right) => left.day - right.day);
   return {
     dayDeltas: encodeDayDeltas(points.map((point) => point.day)),
     values: points.map((point) => point.value),

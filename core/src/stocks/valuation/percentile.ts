@@ -12,7 +12,8 @@ export interface PeRank {
 export function rankPe(pe: number, earlierValues: Float64Array): PeRank {
   let dayCount = 0;
   let lowerDayCount = 0;
-  for (const value of earlierValues) {
+  for (let index = 0; index < earlierValues.length; index++) {
+    const value = earlierValues[index] ?? NaN;
     if (!Number.isNaN(value)) dayCount++;
     if (value < pe) lowerDayCount++;
   }

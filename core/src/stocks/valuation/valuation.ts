@@ -13,15 +13,22 @@ import { getDisplayPercentile, type PeRank, rankPe } from './percentile';
 export interface CurrentPe extends PeRank {
   /** NaN without a current P/E. */
   pe: number;
-  /** The index of its row in `history.pe`; the row count when the latest row is out of date. */
+  /** The index of its row in `history.pe`; the row count without a current P/E. */
   rowIndex: number;
 }
 
+/** Returns the index of the first P/E row on or after the stock's last traded day. */
+function findFirstCurrentRow({ bars, pe }: StockHistory, market: MarketContext): number {
+  return bisectLeft(pe.days, getLastValue(bars.days.length > 0 ? bars.days : market.tradingDays));
+}
+
 /** Today's P/E is the latest one published on or after the stock's last traded day. */
-export function rankCurrentPe({ bars, pe }: StockHistory, market: MarketContext): CurrentPe {
-  const lastTradedDay = getLastValue(bars.days.length > 0 ? bars.days : market.tradingDays);
-  const isCurrent = getLastValue(pe.days) >= lastTradedDay;
-  const rowIndex = isCurrent ? pe.days.length - 1 : pe.days.length;
+export function rankCurrentPe(history: StockHistory, market: MarketContext): CurrentPe {
+  const { pe } = history;
+  let rowIndex = pe.days.length;
+  for (let index = findFirstCurrentRow(history, market); index < pe.days.length; index++) {
+    if (!Number.isNaN(pe.values[index])) rowIndex = index;
+  }
   const value = getValueAt(pe.values, rowIndex);
   return { pe: value, rowIndex, ...rankPe(value, pe.values.subarray(0, rowIndex)) };
 }
@@ -47,7 +54,10 @@ export function buildValuationSection(
     isAvailable: true,
     pe: toFigure(current.pe),
     peDate: hasPe ? fromEpochDay(getValueAt(days, current.rowIndex)) : null,
-    noPercentileReason: explainMissingPercentile(current, days.length),
+    noPercentileReason: explainMissingPercentile(
+      current,
+      findFirstCurrentRow(history, market) < days.length,
+    ),
     displayPercentile: getDisplayPercentile(current.percentile),
     fiveYearDisplayPercentile:
       recent.dayCount < current.dayCount ? getDisplayPercentile(recent.percentile) : null,
@@ -56,16 +66,16 @@ export function buildValuationSection(
     lowerDayCount: hasPe ? current.lowerDayCount : null,
     firstDate: firstIndex < 0 ? null : fromEpochDay(getValueAt(days, firstIndex)),
     isShortHistory: current.dayCount < SHORT_PE_HISTORY_DAYS,
-    bands: computePeBands(earlierValues, current.dayCount),
+    bands: computePeBands(earlierValues),
     ...describePeHistory(history.pe, security, market),
   };
 }
 
 function explainMissingPercentile(
   current: CurrentPe,
-  rowCount: number,
+  hasCurrentRow: boolean,
 ): ValuationSection['noPercentileReason'] {
   if (current.percentile !== null) return null;
-  if (current.rowIndex === rowCount) return 'missing';
+  if (!hasCurrentRow) return 'missing';
   return Number.isNaN(current.pe) ? 'not_published' : 'no_earlier_days';
 }
