@@ -3,9 +3,10 @@ import { setImmediate } from 'node:timers/promises';
 import { promisify } from 'node:util';
 import zlib from 'node:zlib';
 import {
-  buildPaidFields,
+  buildPeersSection,
   buildPeerGroup,
-  type FreeStockPage,
+  type PeerSource,
+  type TechnicalFields,
   type PaidStockFields,
   type PriceMark,
   type IsoDate,
@@ -21,10 +22,15 @@ const COMPRESSION_CONCURRENCY = 16;
 /** A quarter faster than the default level, for 3% more bytes. */
 const GZIP_OPTIONS = { level: 4 };
 
-interface PageCuts {
-  header: StockHeader;
-  free: FreeStockPage;
-  paidFields: PaidStockFields;
+/** A page that waits for its peers. It retains none of the stock's history. */
+interface PendingPage extends PeerSource {
+  priceMarks: PriceMark[];
+  freeJson: Buffer;
+  technicalFields: TechnicalFields;
+}
+
+interface CompletePage extends PendingPage {
+  peers: PaidStockFields['peers'];
 }
 
 interface CompressedPage {
@@ -40,7 +46,7 @@ export async function writeStockPages(
   editionId: number,
   snapshots: AsyncIterable<StockSnapshot>,
 ): Promise<void> {
-  const pages: AsyncIterable<CompressedPage> = Readable.from(cutPages(snapshots)).map(
+  const pages: AsyncIterable<CompressedPage> = Readable.from(buildPages(snapshots)).map(
     compressPage,
     {
       concurrency: COMPRESSION_CONCURRENCY,
@@ -70,15 +76,11 @@ export async function listUnexplainedJumps(
   return result.rows;
 }
 
-async function* cutPages(snapshots: AsyncIterable<StockSnapshot>): AsyncGenerator<PageCuts> {
-  for await (const industry of groupByIndustry(snapshots)) {
-    const peerGroup = buildPeerGroup(industry);
-    for (const snapshot of industry) {
-      yield {
-        header: snapshot.header,
-        free: snapshot.page,
-        paidFields: buildPaidFields(snapshot, peerGroup),
-      };
+async function* buildPages(snapshots: AsyncIterable<StockSnapshot>): AsyncGenerator<CompletePage> {
+  for await (const pages of groupByIndustry(snapshots)) {
+    const peerGroup = buildPeerGroup(pages);
+    for (const page of pages) {
+      yield { ...page, peers: buildPeersSection(page, peerGroup) };
       await setImmediate();
     }
   }
@@ -87,28 +89,34 @@ async function* cutPages(snapshots: AsyncIterable<StockSnapshot>): AsyncGenerato
 /** A page needs its whole industry's figures, so one industry at a time is held in memory. */
 async function* groupByIndustry(
   snapshots: AsyncIterable<StockSnapshot>,
-): AsyncGenerator<StockSnapshot[]> {
-  let group: StockSnapshot[] = [];
+): AsyncGenerator<PendingPage[]> {
+  let group: PendingPage[] = [];
   for await (const snapshot of snapshots) {
     const { industry } = snapshot.header;
     if (industry === null || industry !== group[0]?.header.industry) {
       yield group;
       group = [];
     }
-    group.push(snapshot);
+    group.push(toPendingPage(snapshot));
   }
   yield group;
 }
 
-async function compressPage(cuts: PageCuts): Promise<CompressedPage> {
-  const freeJson = Buffer.from(JSON.stringify(cuts.free));
-  const paidJson = appendJsonFields(freeJson, cuts.paidFields);
+function toPendingPage(snapshot: StockSnapshot): PendingPage {
+  const { header, page, technicalFields, pe, roePct, marketCap } = snapshot;
+  const priceMarks = page.price.isAvailable ? page.price.marks : [];
+  const freeJson = Buffer.from(JSON.stringify(page));
+  return { header, priceMarks, freeJson, technicalFields, pe, roePct, marketCap };
+}
+
+async function compressPage(page: CompletePage): Promise<CompressedPage> {
+  const { header, priceMarks, freeJson, technicalFields, peers } = page;
+  const paidJson = appendJsonFields(freeJson, { ...technicalFields, peers });
   const [free, paid] = await Promise.all([
     gzip(freeJson, GZIP_OPTIONS),
     gzip(paidJson, GZIP_OPTIONS),
   ]);
-  const { price } = cuts.free;
-  return { header: cuts.header, priceMarks: price.isAvailable ? price.marks : [], free, paid };
+  return { header, priceMarks, free, paid };
 }
 
 /** Adds `fields` to a serialised object without serialising it again. Neither may be empty. */

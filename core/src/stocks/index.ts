@@ -24,6 +24,6 @@ export {
   mapInvestors,
   sumFlowWindow,
 } from './institutions/dailyFlows';
-export { buildPeerGroup, type PeerGroup } from './peers';
+export { buildPeerGroup, buildPeersSection, type PeerSource } from './peers';
 export { adjustDividends, type AdjustedDividend, computeReferencePrice } from './prices/adjustment';
 export { getDisplayPercentile, getValuationVerdict } from './valuation/percentile';

@@ -10,7 +10,7 @@ import { MAX_PEER_COUNT } from './thresholds';
 
 const LARGEST_PEER_COUNT = 5;
 
-type PeerSource = Pick<StockSnapshot, 'header' | 'pe' | 'roePct' | 'marketCap'>;
+export type PeerSource = Pick<StockSnapshot, 'header' | 'pe' | 'roePct' | 'marketCap'>;
 
 /** An industry's listed common stocks on the two main boards. */
 export interface PeerGroup {

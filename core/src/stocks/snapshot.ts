@@ -6,7 +6,6 @@ import { sumFlowWindow } from './institutions/dailyFlows';
 import { buildInstitutionsSection } from './institutions/institutions';
 import type { MarketContext } from './marketContext';
 import { computeChangePct, getLastValue, toFigure } from './numbers';
-import { buildPeersSection, type PeerGroup } from './peers';
 import {
   adjustBars,
   type AdjustedDividend,
@@ -22,7 +21,7 @@ import { computeTechnicalFields } from './prices/technicals';
 import { computeTenYearFields } from './prices/tenYear';
 import { findTradingRange } from './prices/tradingRange';
 import { buildYearlyReturnsSection } from './prices/yearlyReturns';
-import type { FreeStockPage, PaidStockFields, TechnicalFields } from './schemas/page';
+import type { FreeStockPage, TechnicalFields } from './schemas/page';
 import type { InvestorNets } from './schemas/verdictSections';
 import { getTradingStatus } from './status';
 import type { BarColumns, StockHistory } from './stockHistory';
@@ -101,11 +100,6 @@ export function computeSnapshot(history: StockHistory, market: MarketContext): S
     },
     streaks: assessment.streaks,
   };
-}
-
-/** Returns what the paid cut adds to `snapshot.page`. */
-export function buildPaidFields(snapshot: StockSnapshot, peerGroup: PeerGroup): PaidStockFields {
-  return { ...snapshot.technicalFields, peers: buildPeersSection(snapshot, peerGroup) };
 }
 
 function buildHeader(

@@ -29,6 +29,8 @@ const RANGE_MONTHS: Record<PriceRange, number> = {
   '10Y': 120,
 };
 const LONG_TERM_BUCKET_COUNT = 180;
+/** Bounds the page's size when faulty prices jump on many days. The latest jumps are marked. */
+const MAX_JUMP_MARKS = 20;
 
 interface PriceChartInput {
   /** Adjusted, and not empty. */
@@ -115,7 +117,7 @@ function listMarks({ bars, events, jumps }: PriceChartInput): BarMark[] {
       kind,
       factor,
     })),
-    ...jumps.map(({ barIndex, ratio }) => ({
+    ...jumps.slice(-MAX_JUMP_MARKS).map(({ barIndex, ratio }) => ({
       barIndex,
       kind: 'unexplained_jump' as const,
       factor: roundFigure(ratio),

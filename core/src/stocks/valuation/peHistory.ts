@@ -1,5 +1,5 @@
 /** The chart of a P/E history and the limits of what it covers. */
-import { bisectLeft, quickselect } from 'd3-array';
+import { bisectLeft } from 'd3-array';
 import { getYear } from '../../dates';
 import type { Security } from '../../history';
 import { encodeDayDeltas, type EpochDay, fromEpochDay, toEpochDay } from '../epochDays';
@@ -41,34 +41,21 @@ export function describePeHistory(
   };
 }
 
-/** Each band is a value of `values`, by the rank at which the verdict changes. */
-export function computePeBands(values: Float64Array): ValuationSection['bands'] {
-  const published = dropUnpublished(values);
-  if (published.length === 0) return null;
-  const selectBand = (percentile: number): number => {
-    const rank = Math.floor((published.length * percentile) / 100);
-    return getValueAt(quickselect(published, rank, 0, Infinity, compareNumbers), rank);
-  };
+/** `valueCount` is how many of `values` are not NaN. */
+export function computePeBands(
+  values: Float64Array,
+  valueCount: number,
+): ValuationSection['bands'] {
+  if (valueCount === 0) return null;
+  // A typed array sorts numerically, with NaN last.
+  const sortedValues = values.slice().sort();
+  const getBand = (percentile: number): number =>
+    getValueAt(sortedValues, Math.floor((valueCount * percentile) / 100));
   return {
-    median: selectBand(50),
-    cheap: selectBand(VALUATION_PERCENTILES.cheap),
-    expensive: selectBand(VALUATION_PERCENTILES.expensive),
+    cheap: getBand(VALUATION_PERCENTILES.cheap),
+    median: getBand(50),
+    expensive: getBand(VALUATION_PERCENTILES.expensive),
   };
-}
-
-function compareNumbers(left: number, right: number): number {
-  return left - right;
-}
-
-/** `Float64Array.prototype.filter` is several times slower than this loop. */
-function dropUnpublished(values: Float64Array): Float64Array {
-  const published = new Float64Array(values.length);
-  let count = 0;
-  for (let index = 0; index < values.length; index++) {
-    const value = values[index] ?? NaN;
-    if (!Number.isNaN(value)) published[count++] = value;
-  }
-  return published.subarray(0, count);
 }
 
 function findGaps({ days, values }: PeColumns): Gap[] {

@@ -66,7 +66,7 @@ export function buildValuationSection(
     lowerDayCount: hasPe ? current.lowerDayCount : null,
     firstDate: firstIndex < 0 ? null : fromEpochDay(getValueAt(days, firstIndex)),
     isShortHistory: current.dayCount < SHORT_PE_HISTORY_DAYS,
-    bands: computePeBands(earlierValues),
+    bands: computePeBands(earlierValues, current.dayCount),
     ...describePeHistory(history.pe, security, market),
   };
 }
