@@ -1,14 +1,9 @@
-import { type IsoDate, isoDateSchema } from '@sanwen/core';
-import { type Command, InvalidArgumentError } from 'commander';
+import type { IsoDate } from '@sanwen/core';
+import type { Command } from 'commander';
 import { publishEdition } from '../publish/publishEdition';
+import { parseDateOption } from './dateOption';
 import { runWithProgress } from './progressReporter';
 import { runWithDatabase } from './runWithDatabase';
-
-function parseDateOption(value: string): IsoDate {
-  const result = isoDateSchema.safeParse(value.normalize('NFKC').trim());
-  if (!result.success) throw new InvalidArgumentError('Expected a date as YYYY-MM-DD.');
-  return result.data;
-}
 
 export function addPublishCommands(program: Command): void {
   program
