@@ -1,8 +1,13 @@
+import { createRequire } from 'node:module';
+import path from 'node:path';
+
+const { resolve } = createRequire(new URL('frontend/package.json', import.meta.url));
+
 export default {
   testTimeout: 120_000,
   projects: ['ios', 'android'].map((platform) => ({
     displayName: platform,
-    preset: `jest-expo/${platform}`,
+    preset: path.dirname(resolve(`jest-expo/${platform}/jest-preset.js`)),
     testMatch: ['<rootDir>/{frontend/test,e2e}/native/**/*.test.{ts,tsx}'],
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: ['./frontend/test/native/setup.js'],
