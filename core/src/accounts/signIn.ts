@@ -32,6 +32,8 @@ export const authorizationRequestSchema = z
     nonce: createUrlSafeSchema(16, 128),
     code_challenge: randomTokenSchema,
     code_challenge_method: z.literal('S256'),
+    /** The language that the page opens in. */
+    ui_locales: z.enum(['zh-TW', 'en']).catch('zh-TW'),
   })
   .refine(({ method, intent }) => intent !== 'recover' || method === 'passkey', {
     path: ['intent'],
