@@ -41,6 +41,8 @@ export const stockChangeSchema = z.discriminatedUnion('type', [
 ]);
 export type StockChange = z.infer<typeof stockChangeSchema>;
 
+export const STOCK_CHANGE_TYPES = stockChangeSchema.options.map(({ shape }) => shape.type.value);
+
 /** One stock's changes on one trading day. */
 export const stockDayChangesSchema = z.object({
   code: z.string(),

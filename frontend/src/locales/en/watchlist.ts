@@ -1,1 +1,72 @@
-export const watchlist = { errors: {} };
+import { MAX_WATCHLIST_SIZE } from '@sanwen/core';
+
+export const watchlist = {
+  star: { add: 'Add to watchlist', remove: 'Remove from watchlist' },
+  added: '{{code}} added to your watchlist',
+  removed: '{{code}} removed',
+  undo: 'Undo',
+  remove: 'Remove',
+  edit: 'Edit',
+  done: 'Done',
+  notStored: 'Your phone’s storage is full. Keep Sanwen open until you’re back online.',
+  listCaption: '{{stockCount}} of {{limit}} stocks · {{dayCount}}-day trend',
+  signedOut: { title: 'Sign in to keep a watchlist' },
+  empty: {
+    title: 'Star a stock to follow it',
+    detail:
+      'See each stock’s close, its three verdicts and what changed, without using a daily view.',
+    action: 'Find a stock',
+  },
+  row: {
+    moveUp: 'Move {{code}} up',
+    moveDown: 'Move {{code}} down',
+    remove: 'Remove {{code}}',
+    moved: '{{code}} is now number {{position}}',
+    pending: 'Figures arrive with the next update',
+  },
+  changes: {
+    title: 'What changed',
+    count_one: '{{count}} change in the last week',
+    count_other: '{{count}} changes in the last week',
+    none: 'No changes in your stocks in the last week',
+    valuation: 'Valuation: {{before}} →',
+    institutions: 'Institutions: {{before}} →',
+    health: 'Health: {{before}} →',
+    verdicts: {
+      cheap: 'cheap',
+      fair: 'fair',
+      expensive: 'expensive',
+      buying: 'buying',
+      selling: 'selling',
+      mixed: 'mixed',
+      strong: 'strong',
+      average: 'average',
+      weak: 'weak',
+    },
+    healthCheck: '{{check}} check',
+    nowPasses: 'now passes',
+    nowFails: 'now fails',
+    revenue: '{{month}} revenue {{amount}}',
+    revenueGrowth: '{{percent}} YoY',
+    exDividend: 'Ex-dividend (NT${{amount}}) on',
+    conference: 'Investor conference on',
+    streak: {
+      buying: '{{investor}}: {{dayCount}} days of buying',
+      selling: '{{investor}}: {{dayCount}} days of selling',
+    },
+  },
+  push: {
+    title: 'Notifications',
+    subtitle: 'At most one of each per trading day',
+    unavailable: 'This version of Sanwen can’t receive notifications.',
+    dailySummary: { title: 'Daily summary', detail: 'The market’s close and foreign flows' },
+    watchlistDigest: { title: 'Watchlist alerts', detail: 'Only on days when your stocks changed' },
+    denied: 'Notifications are off for Sanwen. Allow them in your phone’s settings.',
+    notAllowed: 'This phone doesn’t allow Sanwen’s notifications yet.',
+    allow: 'Allow on this phone',
+    open: 'Open',
+  },
+  errors: {
+    watchlist_full: `Your watchlist is full at ${MAX_WATCHLIST_SIZE} stocks. Remove one to add another.`,
+  },
+};

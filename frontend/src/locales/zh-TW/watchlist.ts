@@ -1,4 +1,67 @@
+import { MAX_WATCHLIST_SIZE } from '@sanwen/core';
 import type { watchlist as english } from '../en/watchlist';
 import type { Translations } from '../languages';
 
-export const watchlist: Translations<typeof english> = { errors: {} };
+export const watchlist: Translations<typeof english> = {
+  star: { add: '加入自選', remove: '移除自選' },
+  added: '已將 {{code}} 加入自選股',
+  removed: '已移除 {{code}}',
+  undo: '復原',
+  remove: '移除',
+  edit: '編輯',
+  done: '完成',
+  notStored: '手機儲存空間已滿，恢復連線前請勿關閉三問。',
+  listCaption: '{{stockCount}} / {{limit}} 檔 · 近 {{dayCount}} 日走勢',
+  signedOut: { title: '登入後即可使用自選股' },
+  empty: {
+    title: '點一下星號，加入自選股',
+    detail: '收盤價、三問結果與最新變化一次看完，不扣每日查看次數。',
+    action: '搜尋股票',
+  },
+  row: {
+    moveUp: '將 {{code}} 上移',
+    moveDown: '將 {{code}} 下移',
+    remove: '移除 {{code}}',
+    moved: '{{code}} 已移到第 {{position}} 位',
+    pending: '下次更新後顯示資料',
+  },
+  changes: {
+    title: '最新變化',
+    count_other: '近一週有 {{count}} 項變化',
+    none: '自選股近一週沒有新變化',
+    valuation: '本益比：{{before}} →',
+    institutions: '外資投信：{{before}} →',
+    health: '財務健檢：{{before}} →',
+    verdicts: {
+      cheap: '偏低',
+      fair: '居中',
+      expensive: '偏高',
+      buying: '同買',
+      selling: '同賣',
+      mixed: '未同向',
+      strong: '穩健',
+      average: '普通',
+      weak: '偏弱',
+    },
+    healthCheck: '健檢項目「{{check}}」',
+    nowPasses: '轉為通過',
+    nowFails: '轉為未通過',
+    revenue: '{{month}}營收 {{amount}}',
+    revenueGrowth: '年增率 {{percent}}',
+    exDividend: '現金股利 {{amount}} 元，除息日',
+    conference: '法說會',
+    streak: { buying: '{{investor}}連 {{dayCount}} 買', selling: '{{investor}}連 {{dayCount}} 賣' },
+  },
+  push: {
+    title: '推播通知',
+    subtitle: '每個交易日各最多一則',
+    unavailable: '這個版本的三問無法接收推播通知。',
+    dailySummary: { title: '盤後摘要', detail: '大盤收盤與外資買賣超' },
+    watchlistDigest: { title: '自選股提醒', detail: '自選股有變化時才通知' },
+    denied: '三問的通知已關閉，請到手機的「設定」開啟。',
+    notAllowed: '這支手機尚未允許三問的通知。',
+    allow: '在這支手機開啟',
+    open: '查看',
+  },
+  errors: { watchlist_full: `自選股已達 ${MAX_WATCHLIST_SIZE} 檔上限，請先移除一檔再加入。` },
+};

@@ -1,0 +1,35 @@
+import type { Watchlist } from '@sanwen/core';
+import { sum } from 'd3-array';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '@/components/Card';
+import { Notice } from '@/components/Notice';
+import { Column } from '@/components/Stack';
+import { SPACE } from '@/constants/tokens';
+import { useWatchedCodes } from '../useWatchlist';
+import { listChangeEntries } from './changeEntries';
+import { ChangeEntryRow } from './ChangeEntryRow';
+
+const PREVIEW_ENTRY_COUNT = 3;
+
+export function ChangesCard({ watchlist }: { watchlist: Watchlist }): ReactElement {
+  const { t } = useTranslation('watchlist');
+  const entries = listChangeEntries(watchlist, useWatchedCodes());
+  if (entries.length === 0) return <Notice icon="sparkle" text={t('changes.none')} />;
+  return (
+    <Card
+      testID="changes-card"
+      tone="accent"
+      title={t('changes.title')}
+      subtitle={t('changes.count', { count: sum(entries, (entry) => entry.changes.length) })}
+      onPress={() => router.push('/changes')}
+    >
+      <Column marginBottom={-SPACE.sm}>
+        {entries.slice(0, PREVIEW_ENTRY_COUNT).map((entry) => (
+          <ChangeEntryRow key={`${entry.date} ${entry.code}`} entry={entry} hasDate />
+        ))}
+      </Column>
+    </Card>
+  );
+}
