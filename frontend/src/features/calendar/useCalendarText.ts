@@ -1,0 +1,46 @@
+import type { CalendarEvent, CalendarEventType, IsoDate } from '@sanwen/core';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '@/hooks/useFormat';
+import { useLanguage } from '@/hooks/useLanguage';
+
+interface CalendarText {
+  getDayTitle(date: IsoDate): string;
+  /** "Futures settlement · 79 conferences". */
+  getDaySummary(counts: Map<CalendarEventType, number>): string;
+  getEventTitle(event: CalendarEvent): string;
+  getEventNotes(event: CalendarEvent): string | undefined;
+}
+
+export function useCalendarText(): CalendarText {
+  const { t } = useTranslation('calendar');
+  const { formatDate, formatMonthDay, formatNumber, formatWeekday } = useFormat();
+  const language = useLanguage();
+
+  return {
+    getDayTitle: (date) => `${formatMonthDay(date)} · ${formatWeekday(date)}`,
+    getDaySummary: (counts) =>
+      [...counts].map(([type, count]) => t(`counts.${type}`, { count })).join(' · '),
+    getEventTitle(event) {
+      const name = language === 'en' ? (event.titleEn ?? event.title) : event.title;
+      return event.code === null ? name : t(`event.${event.type}`, { code: event.code, name });
+    },
+    getEventNotes(event) {
+      switch (event.type) {
+        case 'holiday':
+          return t('event.holiday');
+        case 'futures_settlement':
+          return event.postponedFrom
+            ? t('event.postponed', { date: formatDate(event.postponedFrom) })
+            : t('event.settlement');
+        case 'conference':
+          return event.endDate > event.date
+            ? t('event.runsUntil', { date: formatDate(event.endDate) })
+            : undefined;
+        case 'ex_dividend':
+          return t('event.cashDividend', {
+            amount: formatNumber(event.cashPerShare, { maxDigits: 3 }),
+          });
+      }
+    },
+  };
+}
