@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/hooks/useFormat';
 
 interface PriceTerms {
+  priceKind: 'close' | 'average';
   /** "Close", or "Average price" on the emerging board. */
   priceLabel: string;
   /** The same, for use inside a sentence. */
@@ -20,6 +21,7 @@ export function usePriceTerms({ market, closeDate, asOf }: StockPage): PriceTerm
   const priceKind = market === 'emerging' ? 'average' : 'close';
   const lastDate = closeDate ?? asOf;
   return {
+    priceKind,
     priceLabel: t(`priceLabels.${priceKind}`),
     priceNoun: t(`priceNouns.${priceKind}`),
     source: t(`sources.${market}`),

@@ -18,8 +18,8 @@ export const stockCharts = {
     rangeLabel: 'Period',
     ranges: { '1M': '1M', '6M': '6M', '1Y': '1Y', '5Y': '5Y', '10Y': '10Y' },
     partial: 'less than {{range}}',
-    high: 'Highest',
-    low: 'Lowest',
+    high: { close: 'Highest close', average: 'Highest avg.' },
+    low: { close: 'Lowest close', average: 'Lowest avg.' },
     sinceStart: 'Since start',
     volumeAxis: 'Vol.',
     volume: 'Lots',
@@ -34,6 +34,7 @@ export const stockCharts = {
     splitSize: 'Split, 1 share into {{shareCount}}',
     reverseSplitSize: 'Reverse split, {{shareCount}} shares into 1',
     jumpSize: 'Unexplained jump of {{change}}',
+    adjusted: 'Earlier prices are adjusted, except for cash dividends.',
     repeatedMark: '{{name}}, {{markCount}} times · latest {{date}}',
     summary:
       'Line chart of the adjusted {{priceNoun}} with volume, {{period}}: from {{start}} to {{end}}, a change of {{change}}. Highest {{high}}, lowest {{low}}.',
@@ -52,8 +53,9 @@ export const stockCharts = {
       low60: '60-day low',
     },
     averages: {
-      above: 'Above {{sideCount}} of {{averageCount}} averages',
-      below: 'Below {{sideCount}} of {{averageCount}} averages',
+      above: 'Above all averages',
+      below: 'Below all averages',
+      among: 'Among its averages',
       level: 'Level with its averages',
     },
     bands: {

@@ -20,8 +20,8 @@ export const stockCharts: Translations<typeof english> = {
     rangeLabel: '期間',
     ranges: { '1M': '1個月', '6M': '6個月', '1Y': '1年', '5Y': '5年', '10Y': '10年' },
     partial: '未滿{{range}}',
-    high: '最高',
-    low: '最低',
+    high: { close: '最高收盤', average: '最高均價' },
+    low: { close: '最低收盤', average: '最低均價' },
     sinceStart: '累計漲跌',
     volumeAxis: '成交量',
     volume: '成交張數',
@@ -36,6 +36,7 @@ export const stockCharts: Translations<typeof english> = {
     splitSize: '分割，1 股換 {{shareCount}} 股',
     reverseSplitSize: '反分割，{{shareCount}} 股換 1 股',
     jumpSize: '不明跳動 {{change}}',
+    adjusted: '先前的股價已還原，不含現金股利。',
     repeatedMark: '{{name}} {{markCount}} 次 · 最近 {{date}}',
     summary:
       '還原{{priceNoun}}與成交量走勢圖，{{period}}：從 {{start}} 到 {{end}}，漲跌幅 {{change}}。最高 {{high}}，最低 {{low}}。',
@@ -53,13 +54,14 @@ export const stockCharts: Translations<typeof english> = {
       low60: '近 60 日低點',
     },
     averages: {
-      above: '{{averageCount}} 條均線中高於 {{sideCount}} 條',
-      below: '{{averageCount}} 條均線中低於 {{sideCount}} 條',
+      above: '高於所有均線',
+      below: '低於所有均線',
+      among: '位於均線之間',
       level: '與均線持平',
     },
     bands: { above: '高於布林通道上軌', inside: '位於布林通道內', below: '低於布林通道下軌' },
     rangeSoFar: '至今的最低與最高價',
-    legend: '折線為近 {{dayCount}} 個交易日走勢，百分比為各價位距{{priceNoun}}的幅度。',
+    legend: '折線為近 {{dayCount}} 日走勢，百分比為距{{priceNoun}}的幅度。',
     summary:
       '各價位與{{priceNoun}} {{close}} 畫在同一刻度上：{{higherCount}} 個在上方，{{lowerCount}} 個在下方，接著逐一列出。',
     inputs: '{{priceNoun}} {{close}}，以及每日還原後的最高價、最低價與{{priceNoun}}。',
@@ -95,7 +97,7 @@ export const stockCharts: Translations<typeof english> = {
     rise: '股價上漲',
     fall: '股價下跌',
     noStartPrice: '{{year}} 年沒有前一年的股價紀錄，因此沒有報酬率。',
-    noDividendRecords: '{{year}} 年及更早沒有股利紀錄，只顯示股價漲跌。',
+    noDividendRecords: '{{year}} 年及更早無股利紀錄，只列股價漲跌。',
     summary:
       '各年度股價漲跌與現金殖利率的堆疊長條圖。完整年度中，股價上漲 {{riseCount}} 年、下跌 {{fallCount}} 年。{{year}} 年至 {{day}} 的含息報酬率為 {{total}}。',
     rowSummary:

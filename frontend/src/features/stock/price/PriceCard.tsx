@@ -34,7 +34,7 @@ function Extreme({ label, price }: { label: string; price: string }): ReactEleme
 export function PriceCard({ page, section, title }: SectionProps<'price'>): ReactElement {
   const { t } = useTranslation('stockCharts');
   const { formatPercent, formatPrice } = useFormat();
-  const { priceLabel, priceNoun, source, formatPeriod } = usePriceTerms(page);
+  const { priceKind, priceLabel, priceNoun, source, formatPeriod } = usePriceTerms(page);
   const tones = useTones();
   const [range, setRange] = useState<PriceRange>('1Y');
 
@@ -69,8 +69,8 @@ export function PriceCard({ page, section, title }: SectionProps<'price'>): Reac
         caption={figures.period}
         accessory={
           <Column>
-            <Extreme label={t('price.high')} price={figures.high} />
-            <Extreme label={t('price.low')} price={figures.low} />
+            <Extreme label={t(`price.high.${priceKind}`)} price={figures.high} />
+            <Extreme label={t(`price.low.${priceKind}`)} price={figures.low} />
           </Column>
         }
       />

@@ -97,6 +97,11 @@ export function MarkLegend({ marks }: { marks: PriceMark[] }): ReactElement {
           </Text>
         </Row>
       ))}
+      {marks.some(({ kind }) => kind !== 'unexplained_jump') && (
+        <Text variant="caption" muted>
+          {t('price.adjusted')}
+        </Text>
+      )}
     </Column>
   );
 }

@@ -40,7 +40,7 @@ export function LevelRow({ row, label, height }: LevelRowProps): ReactElement {
         </Text>
         <Row justifyContent="space-between" gap="$md">
           <Text variant={isClose ? 'value' : 'control'} tabular>
-            {formatPrice(row.price)}
+            {formatPrice(row.price, { digits: 2 })}
           </Text>
           {!isClose && (
             <SignedText variant="control" value={row.distancePct}>

@@ -1,4 +1,5 @@
 import { BOLLINGER_BANDS, PRICE_LEVEL_IDS, RECENT_RANGE_TRADING_DAYS } from '@sanwen/core';
+import { useMedia } from '@tamagui/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/Card';
@@ -31,11 +32,10 @@ function PriceMapHeadline({
     const range = `${formatPrice(page.low60)} – ${formatPrice(page.high60)}`;
     return <Headline figure={range} caption={t('priceMap.rangeSoFar')} />;
   }
-  const { side, sideCount, averageCount } = comparison;
   return (
     <Headline
-      figure={t(`priceMap.averages.${side}`, { sideCount, averageCount })}
-      caption={t(`priceMap.bands.${compareWithBands(section.levels)}`, { averageCount })}
+      figure={t(`priceMap.averages.${comparison}`)}
+      caption={t(`priceMap.bands.${compareWithBands(section.levels)}`)}
     />
   );
 }
@@ -45,12 +45,11 @@ export function PriceMapCard({ page, section, title }: SectionProps<'priceMap'>)
   const { formatDate, formatPrice } = useFormat();
   const { priceLabel, priceNoun, source, lastDate } = usePriceTerms(page);
   const rowHeight = ROW_HEIGHT * useFontScale();
+  const pathDayCount = useMedia().sm ? RECENT_RANGE_TRADING_DAYS : BOLLINGER_BANDS.period;
 
   const { levels } = section;
   const rows = listPriceMapRows(levels, page.close ?? 0);
-  const recentCloses = page.price.isAvailable
-    ? page.price.daily.closes.slice(-RECENT_RANGE_TRADING_DAYS)
-    : [];
+  const recentCloses = page.price.isAvailable ? page.price.daily.closes.slice(-pathDayCount) : [];
   const missingNames = PRICE_LEVEL_IDS.filter((id) => page[id] === null).map((id) =>
     t(`priceMap.levels.${id}`),
   );

@@ -59,8 +59,8 @@ export function PriceMapScale({
         <Path
           d={recentPath.linePath}
           fill="none"
-          stroke={COLORS.muted}
-          strokeWidth={1.25}
+          stroke={COLORS.softText}
+          strokeWidth={1.5}
           strokeLinejoin="round"
         />
         {markers.map(({ id, y, leaderPath }) => (

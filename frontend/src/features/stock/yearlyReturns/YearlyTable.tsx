@@ -12,9 +12,11 @@ import { YearlyBars } from './YearlyBars';
 
 /** Sizes at the default text size. */
 const ROW_HEIGHT = 40;
-const YEAR_WIDTH = 42;
-const TOTAL_WIDTH = 62;
-const DIVIDEND_WIDTH = 56;
+const YEAR_WIDTH = 40;
+const TOTAL_WIDTH = 64;
+const DIVIDEND_WIDTH = 58;
+/** From here a return drops its decimal, in order to fit `TOTAL_WIDTH`. */
+const WHOLE_PERCENT_MINIMUM = 1000;
 
 interface YearRowProps {
   year: YearlyReturn;
@@ -25,11 +27,13 @@ interface YearRowProps {
 function YearRow({ year, partialYearLabel, fontScale }: YearRowProps): ReactElement {
   const { t } = useTranslation('stockCharts');
   const { formatNumber, formatPercent } = useFormat();
+  const formatReturn = (pct: number | null): string =>
+    formatPercent(pct, { digits: (pct ?? 0) < WHOLE_PERCENT_MINIMUM ? 1 : 0, signed: true });
   const figures = {
     year: year.year,
-    total: formatPercent(year.totalPct, { digits: 1, signed: true }),
-    priceChange: formatPercent(year.priceChangePct, { digits: 1, signed: true }),
-    dividend: formatNumber(year.dividendPerShare, { maxDigits: 2 }),
+    total: formatReturn(year.totalPct),
+    priceChange: formatReturn(year.priceChangePct),
+    dividend: formatNumber(year.dividendPerShare, { digits: 1, maxDigits: 2 }),
     cashYield: formatPercent(year.yieldPct, { digits: 1 }),
   };
   return (

@@ -6,7 +6,7 @@ import type { Bounds, Point } from '@/components/charts/plotGeometry';
 const PRICE_BAR_HEIGHT = 16;
 /** Thinner than the price bar, so that the two differ by more than colour. */
 const YIELD_BAR_HEIGHT = 10;
-const MINIMUM_BAR_WIDTH = 1;
+const MINIMUM_BAR_WIDTH = 1.5;
 /** Leaves room for the total's marker and for bars widened to the minimum. */
 const PLOT_MARGIN = 5;
 
