@@ -33,8 +33,11 @@ export function getDateTicks(dates: readonly IsoDate[], xPositions: readonly num
 
   const span = (candidates.at(-1)?.x ?? 0) - (candidates[0]?.x ?? 0);
   const step = span > 0 ? Math.ceil((minimumGap * (candidates.length - 1)) / span) : 1;
+  // The steps pass through January, whose label shows the year.
+  const januaryIndex = candidates.findIndex(({ date }) => date.slice(5, 7) === '01');
+  const offset = Math.max(0, januaryIndex) % step;
   const ticks: DateTick[] = [];
-  for (const candidate of candidates.filter((_, index) => index % step === 0)) {
+  for (const candidate of candidates.filter((_, index) => index % step === offset)) {
     if (candidate.x - (ticks.at(-1)?.x ?? -Infinity) >= minimumGap * 0.8) ticks.push(candidate);
   }
   return ticks;

@@ -1,15 +1,24 @@
 import { sum } from 'd3-array';
 import { TEXT_STYLES } from '@/constants/tokens';
 
-const FIRST_FULL_WIDTH_CHARACTER = '\u2E80';
+/** Advance widths of bold Inter, and of full-width characters, in em. The first match applies. */
+const CHARACTER_WIDTHS_EM: [RegExp, number][] = [
+  [/[\u2E80-\uFFFFmwMW%]/, 1],
+  [/[ .,·iljI]/, 0.32],
+  [/[frt]/, 0.43],
+  [/[A-Z&]/, 0.75],
+  [/[a-z]/, 0.62],
+];
+const DEFAULT_WIDTH_EM = 0.67;
 
 function getCharacterWidthEm(character: string): number {
-  if (character >= FIRST_FULL_WIDTH_CHARACTER) return 1;
-  if (/[ .,·]/.test(character)) return 0.32;
-  return /[A-Z%]/.test(character) ? 0.74 : 0.64;
+  return CHARACTER_WIDTHS_EM.find(([pattern]) => pattern.test(character))?.[1] ?? DEFAULT_WIDTH_EM;
 }
 
-/** Estimates the width of a `ChartText`, erring on the wide side. SVG text cannot be measured before it is drawn. */
-export function estimateTextWidth(text: string): number {
-  return sum(text, getCharacterWidthEm) * TEXT_STYLES.caption.fontSize;
+/** SVG text cannot be measured before it is drawn. The estimate errs on the wide side. */
+export function estimateTextWidth(
+  text: string,
+  fontSize: number = TEXT_STYLES.caption.fontSize,
+): number {
+  return sum(text, getCharacterWidthEm) * fontSize;
 }
