@@ -7,7 +7,8 @@ const PAYOUT_FREQUENCIES = [1, 2, 4, 6, 12] as const;
 type PayoutFrequency = (typeof PAYOUT_FREQUENCIES)[number];
 
 const DAYS_PER_YEAR = 365;
-const USUAL_MONTHS_YEAR_COUNT = 3;
+/** Counted back from the latest ex-date, this covers three annual payouts. */
+const USUAL_MONTHS_WINDOW_DAYS = 2.75 * DAYS_PER_YEAR;
 
 /**
  * Returns the frequency n for which the latest n intervals between the ascending `exDates` come
@@ -30,7 +31,8 @@ export function detectPayoutFrequency(exDates: readonly IsoDate[]): PayoutFreque
 
 /** Returns up to `monthCount` months (1–12) that recur most in recent years; the later wins a tie. */
 export function findUsualExMonths(exDates: readonly IsoDate[], monthCount: number): number[] {
-  const latestFirst = exDates.slice(-monthCount * USUAL_MONTHS_YEAR_COUNT).reverse();
+  const earliestDay = Math.max(...exDates.map(toEpochDay)) - USUAL_MONTHS_WINDOW_DAYS;
+  const latestFirst = exDates.filter((date) => toEpochDay(date) >= earliestDay).reverse();
   const countsByMonth = rollups(
     latestFirst,
     (dates) => dates.length,

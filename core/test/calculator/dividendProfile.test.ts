@@ -130,6 +130,11 @@ describe('usual ex-dividend months', () => {
     expect(latest?.usualExMonths).toEqual([7]);
   });
 
+  it('ignores the months of payouts before a long interruption', () => {
+    const { latest } = buildProfile({ '2015-08-03': 1, '2016-08-02': 1, '2026-06-30': 1 });
+    expect(latest?.usualExMonths).toEqual([6]);
+  });
+
   it('takes the latest month in a tie', () => {
     expect(buildProfile({ '2025-07-02': 1, '2026-06-30': 1 }).latest?.usualExMonths).toEqual([6]);
   });

@@ -14,7 +14,7 @@ interface AmountFieldProps {
   text: string;
   hint?: string;
   onChangeText(text: string): void;
-  onFocusChange(isFocused: boolean): void;
+  onFocus(field: CalculatorField): void;
 }
 
 export function AmountField({
@@ -22,7 +22,7 @@ export function AmountField({
   text,
   hint,
   onChangeText,
-  onFocusChange,
+  onFocus,
 }: AmountFieldProps): ReactElement {
   const { t } = useTranslation('calculator');
   const [debouncedText, setDebouncedText] = useState(text);
@@ -48,14 +48,12 @@ export function AmountField({
       prefix={<Text muted>NT$</Text>}
       suffix={<Text muted>{t(`fields.${field}.unit`)}</Text>}
       inputMode={CALCULATOR_LIMITS[field].decimalPlaces > 0 ? 'decimal' : 'numeric'}
-      enterKeyHint="done"
       maxLength={MAX_TEXT_LENGTH}
       value={text}
       hint={hint}
       error={hasPausedOnError ? getErrorMessage(text) : undefined}
       onChangeText={onChangeText}
-      onFocus={() => onFocusChange(true)}
-      onBlur={() => onFocusChange(false)}
+      onFocus={() => onFocus(field)}
     />
   );
 }

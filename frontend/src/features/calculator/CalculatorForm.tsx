@@ -1,4 +1,4 @@
-import { type DividendProfile, parseCalculatorField } from '@sanwen/core';
+import { type CalculatorField, type DividendProfile, parseCalculatorField } from '@sanwen/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/Card';
@@ -35,10 +35,10 @@ function usePrefillHint({ data: profile, error }: Resource<DividendProfile>): st
 
 interface CalculatorFormProps {
   calculator: Calculator;
-  onFocusChange(isFocused: boolean): void;
+  onFieldFocus(field: CalculatorField): void;
 }
 
-export function CalculatorForm({ calculator, onFocusChange }: CalculatorFormProps): ReactElement {
+export function CalculatorForm({ calculator, onFieldFocus }: CalculatorFormProps): ReactElement {
   const { t } = useTranslation('calculator');
   const { formatCompact, formatNumber } = useFormat();
   const prefillHint = usePrefillHint(calculator.profile);
@@ -49,7 +49,7 @@ export function CalculatorForm({ calculator, onFocusChange }: CalculatorFormProp
           field="targetMonthly"
           text={calculator.targetText}
           onChangeText={calculator.setTargetText}
-          onFocusChange={onFocusChange}
+          onFocus={onFieldFocus}
         />
         <SegmentedControl
           label={t('presets')}
@@ -64,7 +64,7 @@ export function CalculatorForm({ calculator, onFocusChange }: CalculatorFormProp
         text={calculator.dividendText}
         hint={calculator.code === null ? undefined : prefillHint}
         onChangeText={calculator.setDividendText}
-        onFocusChange={onFocusChange}
+        onFocus={onFieldFocus}
       />
     </Card>
   );

@@ -1,8 +1,7 @@
-import { calculateDividendPosition, type Scenario } from '@sanwen/core';
+import { calculateDividendPosition, type CalculatorField, type Scenario } from '@sanwen/core';
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
-import { Chip } from '@/components/Chip';
+import { ScrollView, View } from 'react-native';
 import { EmptyState } from '@/components/EmptyState';
 import { StackFrame } from '@/components/screen/StackScreen';
 import { useScrollProps } from '@/components/screen/useScrollProps';
@@ -14,21 +13,29 @@ import { useIsSignedIn } from '@/hooks/useSession';
 import { CalculatorForm } from './CalculatorForm';
 import { toDraft, useDraftStore } from './draftStore';
 import { HealthPremiumCard } from './HealthPremiumCard';
+import { KeyboardBar } from './KeyboardBar';
 import { LotComparisonCard } from './LotComparisonCard';
 import { PayoutHistoryCard } from './PayoutHistoryCard';
 import { ResultCard } from './ResultCard';
 import { SaveActions } from './SaveActions';
 import { ScenarioList } from './ScenarioList';
 import { useCalculator } from './useCalculator';
+import { useFormScroll } from './useFormScroll';
+import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 
 export function CalculatorScreen(): ReactElement {
   const { t } = useTranslation(['calculator', 'common']);
-  const { formatDate, formatNumber } = useFormat();
+  const { formatDate } = useFormat();
   const scrollProps = useScrollProps();
   const scrollView = useRef<ScrollView>(null);
   const isMotionReduced = useIsMotionReduced();
   const isSignedIn = useIsSignedIn();
-  const [isTyping, setIsTyping] = useState(false);
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const [focusedField, setFocusedField] = useState<CalculatorField | null>(null);
+  const { onViewportLayout, onFormLayout } = useFormScroll(
+    scrollView,
+    isKeyboardVisible ? focusedField : null,
+  );
   const draftStore = useDraftStore();
   const calculator = useCalculator();
   const { code, fields } = calculator;
@@ -40,26 +47,16 @@ export function CalculatorScreen(): ReactElement {
     scrollView.current?.scrollTo({ y: 0, animated: !isMotionReduced });
   }
 
-  // The keyboard covers the result card, so the top bar repeats its headline.
-  const liveResult = isTyping && position && (
-    <Chip
-      testID="live-result"
-      size="large"
-      tone="accent"
-      icon="coins"
-      label={t('lots', { count: position.lots, lots: formatNumber(position.lots) })}
-    />
-  );
-
   return (
     <StackFrame
       title={t('common:more.calculator')}
       subtitle={profile && t('common:asOf', { date: formatDate(profile.asOf) })}
-      accessory={liveResult}
     >
-      <ScrollView ref={scrollView} {...scrollProps}>
+      <ScrollView ref={scrollView} onLayout={onViewportLayout} {...scrollProps}>
         {profile && isStale && <StaleBanner asOf={profile.asOf} />}
-        <CalculatorForm calculator={calculator} onFocusChange={setIsTyping} />
+        <View onLayout={onFormLayout}>
+          <CalculatorForm calculator={calculator} onFieldFocus={setFocusedField} />
+        </View>
         {fields && position ? (
           <ResultCard position={position} hasStock={code !== null} profile={profile}>
             <SaveActions
@@ -79,6 +76,7 @@ export function CalculatorScreen(): ReactElement {
           {t('disclaimer')}
         </Text>
       </ScrollView>
+      {isKeyboardVisible && <KeyboardBar position={position} />}
     </StackFrame>
   );
 }

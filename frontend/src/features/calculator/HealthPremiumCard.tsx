@@ -3,9 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/Card';
 import { Chip } from '@/components/Chip';
+import { Inset } from '@/components/Stack';
 import { Text } from '@/components/Text';
-import { Tile, TileGrid } from '@/components/Tile';
 import { formatNumber, formatPercent } from '@/utils/numberFormat';
+import { FigureRow } from './FigureRow';
 
 /** Without a stock's payouts, the year's income counts as one payment. */
 function getPaymentWeights(latest: DividendProfile['latest'] | undefined): number[] {
@@ -33,8 +34,8 @@ export function HealthPremiumCard({ annualIncome, profile }: HealthPremiumCardPr
       tone="neutral"
       accessory={<Chip label={t('common:estimate')} />}
     >
-      <TileGrid>
-        <Tile
+      <Inset gap="$md">
+        <FigureRow
           label={t('premium.annual')}
           value={t('amount', { amount: formatNumber(annualPremium) })}
           note={t('premium.chargedPayments', {
@@ -42,12 +43,12 @@ export function HealthPremiumCard({ annualIncome, profile }: HealthPremiumCardPr
             count: paymentWeights.length,
           })}
         />
-        <Tile
+        <FigureRow
           label={t('premium.net')}
           value={t('amount', { amount: formatNumber(annualIncome - annualPremium) })}
           note={t('premium.netNote')}
         />
-      </TileGrid>
+      </Inset>
       <Text variant="small" muted>
         {t('premium.rule', {
           rate: formatPercent(HEALTH_PREMIUM.ratePct),

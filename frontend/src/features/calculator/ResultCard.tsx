@@ -3,15 +3,15 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/Card';
 import { Notice } from '@/components/Notice';
-import { Column, Row } from '@/components/Stack';
+import { Column, Inset, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
-import { Tile, TileGrid } from '@/components/Tile';
 import { useFormat } from '@/hooks/useFormat';
+import { MISSING_VALUE } from '@/utils/numberFormat';
+import { FigureRow } from './FigureRow';
 import { LotGrid } from './LotGrid';
 
 /** Longer figures would not fit a 360-point screen at the largest size. */
 const MAX_LARGE_LOTS = 9999;
-const MAX_EXACT_CAPITAL = 99_999_999;
 const LARGE_FIGURE_STYLE = { fontSize: 52, lineHeight: 58, letterSpacing: -1.5 } as const;
 
 interface ResultCardProps {
@@ -29,11 +29,10 @@ export function ResultCard({
   children,
 }: ResultCardProps): ReactElement {
   const { t } = useTranslation('calculator');
-  const { formatDate, formatNumber, formatPercent, formatPrice, formatTwd } = useFormat();
+  const { formatDate, formatNumber, formatPercent, formatPrice } = useFormat();
   const { lots, shares, annualIncome, capital, yieldPct } = position;
   const missingPriceNote = t(hasStock ? 'result.noPrice' : 'result.needsStock');
   const priceNoteKey = profile?.market === 'emerging' ? 'result.atAveragePrice' : 'result.atClose';
-  const hasExactCapital = capital !== null && capital <= MAX_EXACT_CAPITAL;
 
   return (
     <Card tone="accent" testID="calculator-result">
@@ -55,26 +54,29 @@ export function ResultCard({
         </Column>
         <LotGrid lots={lots} />
       </Row>
-      <TileGrid>
-        <Tile
+      <Inset gap="$md">
+        <FigureRow
           testID="result-capital"
           label={t('result.capital')}
-          value={
-            hasExactCapital ? t('amount', { amount: formatNumber(capital) }) : formatTwd(capital)
-          }
           note={
             profile?.close
               ? t(priceNoteKey, { price: formatPrice(profile.close) })
               : missingPriceNote
           }
+          value={capital === null ? MISSING_VALUE : t('amount', { amount: formatNumber(capital) })}
         />
-        <Tile
+        <FigureRow
           testID="result-yield"
           label={t('result.yield')}
-          value={formatPercent(yieldPct)}
           note={yieldPct === null ? missingPriceNote : t('result.yieldNote')}
+          value={formatPercent(yieldPct)}
         />
-      </TileGrid>
+        <FigureRow
+          label={t('result.annualIncome')}
+          note={t('result.annualIncomeNote')}
+          value={t('amount', { amount: formatNumber(annualIncome) })}
+        />
+      </Inset>
       {profile?.closeDate && profile.closeDate !== profile.asOf ? (
         <Notice
           tone="amber"
@@ -84,9 +86,6 @@ export function ResultCard({
           })}
         />
       ) : null}
-      <Text variant="small" muted>
-        {t('result.annualIncome', { amount: formatNumber(annualIncome) })}
-      </Text>
       {children}
     </Card>
   );

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { Button } from '@/components/Button';
+import { Notice } from '@/components/Notice';
 import { usePendingAction } from '@/hooks/usePendingAction';
 import { useIsSignedIn } from '@/hooks/useSession';
 import { useScenarios } from './useScenarios';
@@ -44,15 +45,7 @@ export function SaveActions({ fields, openScenarioId, onSaved }: SaveActionsProp
     );
   }
   if (savedScenarios.some((scenario) => hasSameScenarioFields(scenario, fields))) {
-    return (
-      <Button
-        variant="neutral"
-        icon="check"
-        label={t('scenarios.saved')}
-        isDisabled
-        onPress={startCreate}
-      />
-    );
+    return <Notice tone="accent" icon="check" text={t('scenarios.saved')} />;
   }
   if (!openScenario)
     return <Button label={t('scenarios.save')} isBusy={isCreating} onPress={startCreate} />;

@@ -22,6 +22,7 @@ export const calculator = {
     too_big: 'Enter at most NT${{max}}.',
     too_precise: 'Use at most {{decimalPlaces}} decimal places.',
   },
+  done: 'Done',
   presets: 'Common amounts',
   stock: { label: 'Stock (optional)', choose: 'Choose a stock', remove: 'Remove the stock' },
   prefill: {
@@ -38,7 +39,7 @@ export const calculator = {
     detail: 'Enter a monthly income, then pick a stock or type its dividend.',
   },
   result: {
-    title: 'It takes',
+    title: 'Lots needed',
     shares_one: '{{shares}} share',
     shares_other: '{{shares}} shares',
     gridLegend_one: '1 square = {{lots}} lot',
@@ -52,8 +53,8 @@ export const calculator = {
     yieldNote: 'Dividend ÷ price',
     oldPrice: 'This stock’s latest price is from {{date}}.',
     delisted: 'This stock is delisted. Its last price is from {{date}}.',
-    annualIncome:
-      'In whole lots of 1,000 shares, that pays NT${{amount}} a year. The cash may not arrive monthly.',
+    annualIncome: 'Dividends a year',
+    annualIncomeNote: 'From whole lots',
   },
   comparison: {
     title: 'If the dividend changes',
@@ -71,13 +72,13 @@ export const calculator = {
     exMonths: 'Usual ex-dividend months',
   },
   premium: {
-    title: 'Health insurance premium',
+    title: 'Health premium',
     annual: 'Per year',
     chargedPayments_one: '{{charged}} of {{count}} payment',
     chargedPayments_other: '{{charged}} of {{count}} payments',
     net: 'Left per year',
     netNote: 'Before income tax',
-    rule: 'The supplementary premium is {{rate}} of any single payment of NT${{threshold}} or more. {{assumption}} Part of an ETF’s payout may be exempt.',
+    rule: 'The National Health Insurance supplementary premium is {{rate}} of any single payment of NT${{threshold}} or more. {{assumption}} Part of an ETF’s payout may be exempt.',
     splitByPayouts: 'Payments here follow the stock’s latest year.',
     singlePayment: 'This assumes one payment a year.',
   },
@@ -89,7 +90,7 @@ export const calculator = {
     save: 'Save scenario',
     saveChanges: 'Save changes',
     saveAsNew: 'Save as new',
-    saved: 'Saved',
+    saved: 'This is in your saved scenarios.',
     summary: 'NT${{target}} a month',
     noStock: 'No stock',
     delete: 'Delete {{title}}, {{summary}}',
@@ -99,7 +100,7 @@ export const calculator = {
     undo: 'Undo',
   },
   disclaimer:
-    'Past dividends don’t promise future ones. This is arithmetic, not investment advice.',
+    'A lot is 1,000 shares. The cash may not arrive monthly, and past dividends don’t promise future ones. This is arithmetic, not investment advice.',
   errors: {
     scenario_not_found: 'This scenario was deleted. You can save it again.',
     scenario_limit_reached: `You can keep up to ${MAX_SCENARIO_COUNT} scenarios. Delete one to save this.`,

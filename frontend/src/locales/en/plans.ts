@@ -14,8 +14,8 @@ export const plans = {
   },
   perMonth: 'per month',
   taglines: {
-    plus: '{{limit}} stocks a day, with every section unlocked',
-    pro: 'All of Plus with no daily limit, and four Pro lists',
+    plus: '{{limit}} stocks a day, every section unlocked',
+    pro: 'Plus with no limit, and four Pro lists',
   },
   offerActions: { subscribe: 'Get {{plan}}', upgrade: 'Get {{plan}}', downgrade: 'Switch plan' },
   offerNotes: {

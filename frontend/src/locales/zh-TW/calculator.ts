@@ -18,6 +18,7 @@ export const calculator: Translations<typeof english> = {
     too_big: '金額最多 {{max}} 元。',
     too_precise: '小數最多 {{decimalPlaces}} 位。',
   },
+  done: '完成',
   presets: '常用金額',
   stock: { label: '股票（選填）', choose: '選擇股票', remove: '移除股票' },
   prefill: {
@@ -42,8 +43,8 @@ export const calculator: Translations<typeof english> = {
     yieldNote: '股利 ÷ 股價',
     oldPrice: '這檔股票的最新股價日期為 {{date}}。',
     delisted: '這檔股票已終止掛牌，最後股價日期為 {{date}}。',
-    annualIncome:
-      '以整張（1,000 股）計，每年可領 {{amount}} 元。月領為平均值，股利不一定每月入帳。',
+    annualIncome: '每年可領股利',
+    annualIncomeNote: '以整張計算',
   },
   comparison: {
     title: '如果股利變動',
@@ -78,7 +79,7 @@ export const calculator: Translations<typeof english> = {
     save: '儲存試算',
     saveChanges: '儲存變更',
     saveAsNew: '另存新紀錄',
-    saved: '已儲存',
+    saved: '已存入試算紀錄。',
     summary: '月領 {{target}} 元',
     noStock: '未指定股票',
     delete: '刪除 {{title}}，{{summary}}',
@@ -87,7 +88,8 @@ export const calculator: Translations<typeof english> = {
     deleted: '已刪除試算',
     undo: '復原',
   },
-  disclaimer: '過去的股利不代表未來。本頁僅為試算，不構成投資建議。',
+  disclaimer:
+    '月領金額為平均值，股利不一定每月入帳；過去的股利不代表未來。本頁僅為試算，不構成投資建議。',
   errors: {
     scenario_not_found: '這筆試算已被刪除，可以重新儲存。',
     scenario_limit_reached: `最多可保留 ${MAX_SCENARIO_COUNT} 筆試算，請先刪除一筆。`,

@@ -16,8 +16,8 @@ export const plans: Translations<typeof english> = {
   },
   perMonth: '每月',
   taglines: {
-    plus: '每天 {{limit}} 檔，個股頁內容全部解鎖',
-    pro: 'Plus 全部功能，不限檔數，加上四張 Pro 榜單',
+    plus: '每天查看 {{limit}} 檔\n個股頁全部解鎖',
+    pro: '不限檔數，全部解鎖\n再加四張 Pro 榜單',
   },
   offerActions: { subscribe: '訂閱 {{plan}}', upgrade: '升級 {{plan}}', downgrade: '改用此方案' },
   offerNotes: {

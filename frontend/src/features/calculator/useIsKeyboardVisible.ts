@@ -1,0 +1,15 @@
+import { useSyncExternalStore } from 'react';
+import { Keyboard } from 'react-native';
+
+function subscribeToKeyboard(onChange: () => void): () => void {
+  const subscriptions = [
+    Keyboard.addListener('keyboardDidShow', onChange),
+    Keyboard.addListener('keyboardDidHide', onChange),
+  ];
+  return () => subscriptions.forEach((subscription) => subscription.remove());
+}
+
+/** Focus does not tell: Android's back button closes the keyboard and leaves the field focused. */
+export function useIsKeyboardVisible(): boolean {
+  return useSyncExternalStore(subscribeToKeyboard, () => Keyboard.isVisible());
+}
