@@ -19,7 +19,7 @@ async function signUpAndRequestCode() {
     email,
     code,
     incorrectCode: code === '00000000' ? '11111111' : '00000000',
-    submitCode: (guess: string) => user.http.put('/me/email').send({ email, code: guess }),
+    submitCode: (guess: string) => user.http.post('/me/email').send({ email, code: guess }),
   };
 }
 
@@ -76,14 +76,14 @@ describe('confirmation', () => {
 
   test('refuses the code for another address', async () => {
     const { user, code } = await signUpAndRequestCode();
-    const { body } = await user.http.put('/me/email').send({ email: generateEmail(), code });
+    const { body } = await user.http.post('/me/email').send({ email: generateEmail(), code });
     expect(body.error.code).toBe('email_code_incorrect');
   });
 
   test('refuses the code from another user', async () => {
     const { email, code } = await signUpAndRequestCode();
     const otherUser = await api.signUp();
-    const { body } = await otherUser.http.put('/me/email').send({ email, code });
+    const { body } = await otherUser.http.post('/me/email').send({ email, code });
     expect(body.error.code).toBe('email_code_expired');
   });
 
@@ -95,7 +95,7 @@ describe('confirmation', () => {
 
   test.each([
     [550, 'email_rejected'],
-    [451, 'service_unavailable'],
+    [451, 'email_not_sent'],
   ])('reports SMTP status %i as %s', async (smtpStatus, expectedCode) => {
     const user = await api.signUp();
     const email = generateEmail();
@@ -142,14 +142,16 @@ describe('a session older than 10 minutes', () => {
   test('can request a code after reauthenticating', async () => {
     const user = await createStaleSession();
     const grant = await api.getAssertionGrant(user.authenticator);
-    await user.http.put('/me/session').send({ ...grant, method: 'passkey' });
+    await user.http.post('/me/reauthentication').send({ ...grant, method: 'passkey' });
     expect((await user.requestCode()).status).toBe(204);
   });
 
   test("cannot reauthenticate with another account's passkey", async () => {
     const user = await createStaleSession();
     const grant = await api.getAssertionGrant((await api.signUp()).authenticator);
-    const { body } = await user.http.put('/me/session').send({ ...grant, method: 'passkey' });
+    const { body } = await user.http
+      .post('/me/reauthentication')
+      .send({ ...grant, method: 'passkey' });
     expect(body.error.code).toBe('account_mismatch');
   });
 

@@ -21,6 +21,7 @@ export const ACCOUNT_ERROR_STATUSES = {
   fresh_sign_in_required: 403,
   account_mismatch: 403,
   email_in_use: 409,
+  email_not_sent: 500,
 } as const;
 
 const newSessionSchema = z.object({ token: z.string(), account: accountSchema });
@@ -102,8 +103,8 @@ export const accountEndpoints = defineEndpoints({
     response: newSessionSchema,
   },
   reauthenticate: {
-    method: 'PUT',
-    path: '/me/session',
+    method: 'POST',
+    path: '/me/reauthentication',
     summary: 'Mark this session as freshly signed in',
     access: 'user',
     body: authorizationGrantSchema.extend({ method: signInMethodSchema }),
@@ -135,7 +136,7 @@ export const accountEndpoints = defineEndpoints({
     body: z.object({ email: emailAddressSchema }),
   },
   confirmContactEmail: {
-    method: 'PUT',
+    method: 'POST',
     path: '/me/email',
     summary: 'Set the contact address, given its confirmation code',
     access: 'user',

@@ -8,7 +8,7 @@ export const signInMethodSchema = z.enum(['passkey', 'apple']);
 export type SignInMethod = z.infer<typeof signInMethodSchema>;
 
 /** `recover` replaces a lost passkey. `reauthenticate` renews a session and creates no account. */
-const signInIntentSchema = z.enum(['sign_in', 'recover', 'reauthenticate']);
+export const signInIntentSchema = z.enum(['sign_in', 'recover', 'reauthenticate']);
 export type SignInIntent = z.infer<typeof signInIntentSchema>;
 
 function createUrlSafeSchema(minLength: number, maxLength: number): z.ZodString {

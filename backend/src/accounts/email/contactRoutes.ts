@@ -35,7 +35,7 @@ export function mountContactEmailRoutes(router: EndpointRouter, services: BaseSe
       await mailer.sendMail(composeConfirmationMail(email, code));
     } catch (error) {
       if (!(error instanceof MailDeliveryError)) throw error;
-      const errorCode = error.isRecipientRejected ? 'email_rejected' : 'service_unavailable';
+      const errorCode = error.isRecipientRejected ? 'email_rejected' : 'email_not_sent';
       throw new ApiError(errorCode, error.message);
     }
   }

@@ -43,7 +43,7 @@ export async function startAccountApi() {
   async function confirmEmail(token: string, email: string) {
     await client.useToken(token).post('/me/email/code').send({ email }).expect(204);
     const code = await inbox.readCode(email);
-    return client.useToken(token).put('/me/email').send({ email, code });
+    return client.useToken(token).post('/me/email').send({ email, code });
   }
 
   return {

@@ -1,1 +1,58 @@
-export const accounts = { errors: {} };
+export const accounts = {
+  signIn: {
+    offer: '{{limit}} stock pages a day and a watchlist, free.',
+    passkey: 'Continue with a passkey',
+    apple: 'Continue with Apple',
+    recover: 'Lost your passkey?',
+    consent: 'By continuing you accept:',
+    offline: 'Connect to the internet to sign in.',
+  },
+  signedOut: {
+    title: 'You’re not signed in',
+    detail: 'Sign in to open stocks, keep a watchlist and get notifications.',
+  },
+  email: {
+    title: 'Contact e-mail',
+    confirmed: 'Confirmed. It can recover your account.',
+    add: {
+      title: 'Keep a way back in',
+      detail: 'If you lose your phone or passkey, a confirmed address gets your account back.',
+    },
+    change: { title: 'Change address', detail: 'We’ll tell the old address about the change.' },
+    label: 'E-mail address',
+    hint: 'We may ask you to sign in again first.',
+    invalid: 'Enter a full address, such as name@example.com.',
+    unchanged: 'That is already your contact e-mail.',
+    sendCode: 'Send code',
+    remove: {
+      action: 'Remove contact e-mail',
+      title: 'Remove this address?',
+      detail: 'Without it, you can’t get your account back if you lose your passkey.',
+      confirm: 'Remove address',
+      done: 'Contact e-mail removed',
+    },
+  },
+  code: {
+    title: 'Check your mail',
+    detail: 'We sent a code to {{email}}',
+    label: '{{length}}-digit code',
+    hint: 'It works for {{minutes}} minutes. Check your spam folder too.',
+    invalid: 'Enter all {{length}} digits.',
+    confirm: 'Confirm',
+    confirmed: 'Contact e-mail confirmed',
+    resend: 'Send again',
+    resent: 'A new code is on its way',
+    editAddress: 'Edit address',
+  },
+  errors: {
+    invalid_grant: 'Sign-in didn’t finish. Please try again.',
+    account_mismatch: 'That was a different account. Use the one you’re signed in to.',
+    fresh_sign_in_required: 'For your security, sign out and sign in again first.',
+    email_code_incorrect: 'That code isn’t right. Check it and try again.',
+    email_code_expired: 'That code no longer works. Send a new one.',
+    email_rejected: 'That address can’t receive mail. Check the spelling.',
+    email_not_sent: 'We couldn’t send the mail just now. Please try again shortly.',
+    email_in_use:
+      'Another Sanwen account uses this address. To get into it, sign out and choose “Lost your passkey?”.',
+  },
+};

@@ -1,0 +1,1 @@
+export { ContactEmailScreen as default } from '@/features/accounts/ContactEmailScreen';

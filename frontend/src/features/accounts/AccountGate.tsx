@@ -1,0 +1,33 @@
+import type { Account } from '@sanwen/core';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Notice } from '@/components/Notice';
+import { SkeletonCard } from '@/components/Skeleton';
+import { useIsOffline } from '@/hooks/useIsOffline';
+import { useIsSignedIn, useSession } from '@/hooks/useSession';
+
+interface AccountGateProps {
+  children(account: Account): ReactElement;
+}
+
+/** Renders `children` once the account is known, and otherwise says why it is not. */
+export function AccountGate({ children }: AccountGateProps): ReactElement {
+  const { t } = useTranslation(['accounts', 'common', 'errors']);
+  const account = useSession((state) => state.account);
+  const isSignedIn = useIsSignedIn();
+  const isOffline = useIsOffline();
+
+  if (account) return children(account);
+  if (!isSignedIn) {
+    return (
+      <Card tone="accent" icon="user" title={t('signedOut.title')} subtitle={t('signedOut.detail')}>
+        <Button label={t('common:actions.signIn')} onPress={() => router.push('/sign-in')} />
+      </Card>
+    );
+  }
+  if (isOffline) return <Notice tone="amber" icon="offline" text={t('errors:offline')} />;
+  return <SkeletonCard />;
+}
