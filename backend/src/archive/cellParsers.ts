@@ -13,6 +13,7 @@ export type CellParser<Value> = (cell: string) => Value;
 const PLAIN_NUMBER = /^-?\d{1,15}(?:\.\d+)?(?:e-\d\d)?$/;
 const FORMATTED_NUMBER = /^[+-]?(?:(?:\d+|[1-9]\d{0,2}(?:,\d{3})+)(?:\.\d*)?|\.\d+)$/;
 const SCIENTIFIC_NUMBER = /^[+-]?[\d.]+e[+-]?\d+$/i;
+const ZERO_CHAR_CODE = '0'.charCodeAt(0);
 const MAX_MAGNITUDE = 1e15;
 const YEAR_FIRST_DATE = /^(\d{4})[-/.](\d{1,2})[-/.](\d{1,2})(?:[ T]0?0:00(?::00)?)?$/;
 const COMPACT_DATE = /^(\d{4})(\d{2})(\d{2})$/;
@@ -25,6 +26,32 @@ export const LEADING_ZEROS_HINT =
   'a spreadsheet may have dropped leading zeros (0050 becomes 50); open the column as text';
 
 export function parseNumber(cell: string): number {
+  return readShortDecimal(cell) ?? parseAnyNumber(cell);
+}
+
+/**
+ * Reads unsigned digits with an optional point, several times faster than a pattern and Number().
+ * Up to 15 digits, both operands of the division are exact, so the result is the same.
+ */
+function readShortDecimal(cell: string): number | undefined {
+  if (cell.length > 15 || cell === '.') return undefined;
+  let digits = 0;
+  let divisor = 0;
+  for (let index = 0; index < cell.length; index++) {
+    const digit = cell.charCodeAt(index) - ZERO_CHAR_CODE;
+    if (digit >= 0 && digit <= 9) {
+      digits = 10 * digits + digit;
+      divisor *= 10;
+    } else if (cell[index] === '.' && divisor === 0) {
+      divisor = 1;
+    } else {
+      return undefined;
+    }
+  }
+  return digits / (divisor || 1);
+}
+
+function parseAnyNumber(cell: string): number {
   if (PLAIN_NUMBER.test(cell)) return Number(cell);
   const text = cell.normalize('NFKC').replace('\u2212', '-');
   if (SCIENTIFIC_NUMBER.test(text)) {
