@@ -35,7 +35,7 @@ export function simulateFlows({ model, profile }: Timeline, bars: Bar[]): Instit
     trustStance = random.drawNormal(0.88 * trustStance + 0.05 * foreignStance, 0.45);
     const foreignShare = 0.4 * Math.tanh(random.drawNormal(foreignStance + priceSignal, 0.5) / 4);
     const isTrustActive = marketCap >= MIN_TRUST_MARKET_CAP && Math.abs(trustStance) > 0.2;
-    const trustLots = isTrustActive ? (0.025 * trustStance * volumeShares) / SHARES_PER_LOT : 0;
+    const trustLots = isTrustActive ? (0.015 * trustStance * volumeShares) / SHARES_PER_LOT : 0;
     return {
       code,
       date,
