@@ -1,5 +1,6 @@
-import { createPrivateKey, type KeyObject, X509Certificate } from 'node:crypto';
+import { X509Certificate } from 'node:crypto';
 import { z } from 'zod';
+import { createPrivateKeySchema, hasSettingsGroup } from '../settingsValidation';
 import type { AppStoreOptions } from './appStore/appStore';
 import { APPLE_ROOT_CERTIFICATE_PEM } from './appStore/rootCertificate';
 import type { GooglePlayOptions } from './googlePlay/googlePlay';
@@ -12,21 +13,6 @@ export interface PlanOptions {
   sandboxUserIds: string[];
 }
 
-/** Accepts a PEM key whose line breaks are real or written as `\n`. */
-function createPrivateKeySchema(keyType: 'ec' | 'rsa'): z.ZodType<KeyObject, string> {
-  return z
-    .string()
-    .transform((pem, context) => {
-      try {
-        return createPrivateKey(pem.replaceAll('\\n', '\n'));
-      } catch {
-        context.addIssue('Expected a private key in PEM format');
-        return z.NEVER;
-      }
-    })
-    .refine((key) => key.asymmetricKeyType === keyType, `Expected a key of type "${keyType}"`);
-}
-
 const appIdentifierSchema = z.string().regex(/^[\w.-]+$/, 'Expected a reverse-domain identifier');
 
 const appStoreSettingsSchema = z.object({
@@ -34,13 +20,13 @@ const appStoreSettingsSchema = z.object({
   APP_STORE_APP_ID: z.coerce.number().int().positive(),
   APP_STORE_ISSUER_ID: z.string().min(1),
   APP_STORE_KEY_ID: z.string().min(1),
-  APP_STORE_PRIVATE_KEY: createPrivateKeySchema('ec'),
+  APP_STORE_PRIVATE_KEY: createPrivateKeySchema('ES256'),
 });
 
 const googlePlaySettingsSchema = z.object({
   GOOGLE_PLAY_PACKAGE_NAME: appIdentifierSchema,
   GOOGLE_PLAY_CLIENT_EMAIL: z.email(),
-  GOOGLE_PLAY_PRIVATE_KEY: createPrivateKeySchema('rsa'),
+  GOOGLE_PLAY_PRIVATE_KEY: createPrivateKeySchema('RS256'),
   GOOGLE_PLAY_PUSH_EMAIL: z.email(),
 });
 
@@ -57,22 +43,9 @@ export const planSettingsSchema = z.object({
 });
 type PlanSettings = z.output<typeof planSettingsSchema>;
 
-/** Returns whether every variable of `group` is set. Throws when only some are. */
-function hasGroup<Group extends z.ZodObject>(
-  settings: PlanSettings,
-  group: Group,
-): settings is PlanSettings & z.output<Group> {
-  const names = Object.keys(group.shape) as (keyof PlanSettings)[];
-  const missingNames = names.filter((name) => settings[name] === undefined);
-  if (missingNames.length > 0 && missingNames.length < names.length) {
-    throw new Error(`Missing ${missingNames.join(', ')}: set all of ${names.join(', ')}, or none`);
-  }
-  return missingNames.length === 0;
-}
-
 export function createPlanOptions(settings: PlanSettings): PlanOptions {
   const options: PlanOptions = { sandboxUserIds: settings.STORE_SANDBOX_USER_IDS };
-  if (hasGroup(settings, appStoreSettingsSchema)) {
+  if (hasSettingsGroup(settings, appStoreSettingsSchema)) {
     options.appStore = {
       bundleId: settings.APP_STORE_BUNDLE_ID,
       appAppleId: settings.APP_STORE_APP_ID,
@@ -84,7 +57,7 @@ export function createPlanOptions(settings: PlanSettings): PlanOptions {
       sandboxApiUrl: 'https://api.storekit-sandbox.apple.com',
     };
   }
-  if (hasGroup(settings, googlePlaySettingsSchema)) {
+  if (hasSettingsGroup(settings, googlePlaySettingsSchema)) {
     options.googlePlay = {
       packageName: settings.GOOGLE_PLAY_PACKAGE_NAME,
       serviceAccount: {

@@ -56,7 +56,7 @@ describe('production store settings', () => {
 
   it.each([
     ['text that is not PEM', 'not a key', 'PEM format'],
-    ['a key of the wrong type', RSA_KEY.export(PEM_FORMAT), 'Expected a key of type'],
+    ['a key of the wrong type', RSA_KEY.export(PEM_FORMAT), 'Expected a key for ES256'],
   ])('refuse %s as a private key', (_name, key, expectedMessage) => {
     const environment = { ...APP_STORE_SETTINGS, APP_STORE_PRIVATE_KEY: key };
     expect(() => readOptions(environment)).toThrow(expectedMessage);
