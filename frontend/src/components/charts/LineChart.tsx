@@ -47,7 +47,7 @@ interface LineChartProps {
 }
 
 function formatPlainTick(value: number): string {
-  return formatNumber(value, { maxDigits: 2 });
+  return formatNumber(value, { maxDigits: 3 });
 }
 
 function LinePlot({ width, ...props }: LineChartProps & { width: number }): ReactElement {

@@ -44,7 +44,7 @@ export function clampNumber(value: number, minimum: number, maximum: number): nu
   return Math.max(minimum, Math.min(maximum, value));
 }
 
-/** SVG path data for a rectangle. Concatenate several to draw many bars as one element. */
+/** SVG path data for a rectangle. */
 export function buildRectanglePath({ left, right, top, bottom }: Bounds, cornerRadius = 0): string {
   const radius = Math.min(cornerRadius, (right - left) / 2, (bottom - top) / 2);
   if (radius <= 0) return `M${left},${top}H${right}V${bottom}H${left}Z`;
@@ -55,4 +55,14 @@ export function buildRectanglePath({ left, right, top, bottom }: Bounds, cornerR
     `H${left + radius}${arc} ${left},${bottom - radius}` +
     `V${top + radius}${arc} ${left + radius},${top}Z`
   );
+}
+
+/** Joins `rectangles` into the data of one path, skipping nulls. */
+export function buildRectanglesPath(
+  rectangles: readonly (Bounds | null)[],
+  cornerRadius = 0,
+): string {
+  return rectangles
+    .map((bounds) => (bounds ? buildRectanglePath(bounds, cornerRadius) : ''))
+    .join('');
 }

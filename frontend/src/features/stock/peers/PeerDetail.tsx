@@ -2,8 +2,10 @@ import type { Peer } from '@sanwen/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
+import { Legend } from '@/components/charts/Legend';
 import { Column, Inset } from '@/components/Stack';
 import { Text } from '@/components/Text';
+import { COLORS } from '@/constants/tokens';
 import { openStock } from '@/utils/navigation';
 import { usePeerText } from './usePeerText';
 
@@ -38,9 +40,17 @@ export function PeerDetail({ peer, isOwn }: PeerDetailProps): ReactElement {
           </Text>
         </Column>
       ) : (
-        <Text variant="note" muted flex={1} textAlign="center">
-          {t('peers.hint')}
-        </Text>
+        <Column flex={1} gap="$xs">
+          <Text variant="control" color="$softText">
+            {t('peers.hint')}
+          </Text>
+          <Legend
+            items={[
+              { label: t('peers.bubbleSize'), color: COLORS.purple, shape: 'dot' },
+              { label: t('peers.median'), color: COLORS.muted, shape: 'dashed' },
+            ]}
+          />
+        </Column>
       )}
       {peer && !isOwn && (
         <Button variant="secondary" label={t('peers.open')} onPress={() => openStock(peer.code)} />

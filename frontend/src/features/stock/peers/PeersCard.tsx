@@ -2,11 +2,9 @@ import { MAX_PEER_COUNT } from '@sanwen/core';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/Card';
-import { Legend, type LegendItem } from '@/components/charts/Legend';
 import { Notice } from '@/components/Notice';
 import { Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
-import { COLORS } from '@/constants/tokens';
 import { useFormat } from '@/hooks/useFormat';
 import { useIndustryName } from '@/hooks/useIndustryName';
 import { Headline } from '../Headline';
@@ -14,7 +12,7 @@ import type { SectionProps } from '../sectionTypes';
 import { Working } from '../Working';
 import { PeerDetail } from './PeerDetail';
 import { PeersChart } from './PeersChart';
-import { hasOutliers, isPlottable } from './peersGeometry';
+import { hasOutliers, isPlottable, MAXIMUM_AREA_RATIO } from './peersGeometry';
 import { PeersTable } from './PeersTable';
 import { usePeerText } from './usePeerText';
 
@@ -42,10 +40,6 @@ export function PeersCard({ page, section, title }: SectionProps<'peers'>): Reac
     shownCount: companies.length,
     companyCount: section.industryCompanyCount,
   };
-  const legendItems: LegendItem[] = [
-    { label: t('peers.bubbleSize'), color: COLORS.purple, shape: 'dot' },
-    { label: t('peers.industryMedian'), color: COLORS.muted, shape: 'dashed' },
-  ];
   const selection = { section, ownCode: page.code, selectedCode, onSelect: setSelectedCode };
 
   return (
@@ -66,7 +60,6 @@ export function PeersCard({ page, section, title }: SectionProps<'peers'>): Reac
       {companies.some(isPlottable) && (
         <>
           <PeersChart {...selection} summary={t('peers.summary', figures)} />
-          <Legend items={legendItems} />
           {hasOutliers(section) && (
             <Text variant="caption" muted>
               {t('peers.outliers')}
@@ -78,7 +71,11 @@ export function PeersCard({ page, section, title }: SectionProps<'peers'>): Reac
       <PeersTable {...selection} />
       <Working
         inputs={t('peers.inputs')}
-        rule={t('peers.rule', { ...figures, maxPeerCount: MAX_PEER_COUNT })}
+        rule={t('peers.rule', {
+          ...figures,
+          maxPeerCount: MAX_PEER_COUNT,
+          areaRatio: MAXIMUM_AREA_RATIO,
+        })}
         period={t('peers.period', { date: formatDate(page.asOf) })}
         source={t('peers.source')}
       />

@@ -3,10 +3,10 @@ import { sort } from 'd3-array';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Svg, { Circle } from 'react-native-svg';
+import Svg, { Circle, Path } from 'react-native-svg';
 import { ChartText } from '@/components/charts/Axes';
 import { ChartFrame } from '@/components/charts/ChartFrame';
-import { DATE_AXIS_HEIGHT } from '@/components/charts/plotGeometry';
+import { buildRectanglesPath, DATE_AXIS_HEIGHT } from '@/components/charts/plotGeometry';
 import { COLORS } from '@/constants/tokens';
 import { placeLabels } from './labelPlacement';
 import { PeersAxes } from './PeersAxes';
@@ -56,6 +56,8 @@ function PeersPlot({
     <>
       <Svg width={width} height={CHART_HEIGHT}>
         <PeersAxes plot={plot} width={width} geometry={geometry} medians={section.medians} />
+        {/* Hides the grid and median lines behind labels. */}
+        <Path d={buildRectanglesPath(labelBoxes)} fill={COLORS.inset} />
         {bubbles.map(({ peer, x, y, radius, isOutlier }) => {
           const isOwn = peer.code === ownCode;
           const color = isOwn ? COLORS.accent : COLORS.purple;

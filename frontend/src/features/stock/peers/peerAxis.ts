@@ -1,11 +1,11 @@
-import { extent, quantile } from 'd3-array';
+import { extent, median as computeMedian } from 'd3-array';
 import { scaleLinear } from 'd3-scale';
 
-/** A value this many interquartile ranges beyond a quartile is an outlier (Tukey's outer fence). */
-const FENCE_MULTIPLE = 3;
+/** A value this many median absolute deviations from the centre is an outlier. */
+const OUTLIER_DEVIATIONS = 7;
 /** The length of the band at either end of an axis that holds its outliers. */
 const OUTLIER_BAND_LENGTH = 34;
-const TICK_COUNT = 4;
+const TICK_SPACING = 50;
 
 export interface PeerAxis {
   /** An outlier is placed in the outlier band on its side. */
@@ -18,12 +18,14 @@ export interface PeerAxis {
 
 /** Returns the extent of `median` and of the `values` that are not outliers. */
 function getDomain(values: readonly number[], median: number | null): [number, number] {
-  const lowerQuartile = quantile(values, 0.25) ?? 0;
-  const upperQuartile = quantile(values, 0.75) ?? 0;
-  const reach = (upperQuartile - lowerQuartile) * FENCE_MULTIPLE;
-  const inliers = values.filter(
-    (value) => value >= lowerQuartile - reach && value <= upperQuartile + reach,
+  const center = computeMedian(values) ?? 0;
+  const getDeviation = (value: number): number => Math.abs(value - center);
+  // However tight the rest are, a value between zero and twice their centre is ordinary.
+  const reach = Math.max(
+    (computeMedian(values, getDeviation) ?? 0) * OUTLIER_DEVIATIONS,
+    Math.abs(center),
   );
+  const inliers = values.filter((value) => getDeviation(value) <= reach);
   const [low = 0, high = 0] = extent([...inliers, median], (value) => value);
   return [low, high];
 }
@@ -56,7 +58,7 @@ export function createPeerAxis(
       return value > high ? end : scale(value);
     },
     isOutlier: (value) => value < low || value > high,
-    ticks: scale.ticks(TICK_COUNT),
+    ticks: scale.ticks(Math.abs(scale(high) - scale(low)) / TICK_SPACING || 1),
     breaks: [
       ...(hasLowOutlier ? [start + bandLength / 2] : []),
       ...(hasHighOutlier ? [end - bandLength / 2] : []),

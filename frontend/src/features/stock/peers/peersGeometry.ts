@@ -1,12 +1,14 @@
 import type { Peer, PeersSection } from '@sanwen/core';
-import { least, max } from 'd3-array';
+import { descending, least, sort } from 'd3-array';
 import { scaleSqrt } from 'd3-scale';
-import type { Bounds, Point } from '@/components/charts/plotGeometry';
+import { type Bounds, clampNumber, type Point } from '@/components/charts/plotGeometry';
 import { TOUCH_SIZE } from '@/constants/tokens';
 import { createPeerAxis, includesOutlier, type PeerAxis } from './peerAxis';
 
 const MINIMUM_RADIUS = 4;
 const MAXIMUM_RADIUS = 20;
+/** The largest bubble has at most this multiple of the next one's area. */
+export const MAXIMUM_AREA_RATIO = 3;
 const PLOT_PADDING = MAXIMUM_RADIUS + 4;
 
 type PeerGroup = Pick<PeersSection, 'companies' | 'medians'>;
@@ -39,7 +41,15 @@ export interface PeersGeometry {
   bubbles: Bubble[];
 }
 
-/** P/E runs to the right and ROE upward. Above a minimum size, area is proportional to market cap. */
+/** Area is proportional to market cap, within bounds that keep one giant from shrinking the rest. */
+function createRadiusScale(marketCaps: readonly number[]): (marketCap: number) => number {
+  const [largest = 0, secondLargest = largest] = sort(marketCaps, descending);
+  const fullSizeCap = Math.max(1, Math.min(largest, secondLargest * MAXIMUM_AREA_RATIO));
+  const scale = scaleSqrt([0, fullSizeCap], [0, MAXIMUM_RADIUS]);
+  return (marketCap) => clampNumber(scale(marketCap), MINIMUM_RADIUS, MAXIMUM_RADIUS);
+}
+
+/** P/E runs to the right and ROE upward. */
 export function buildPeersGeometry({ companies, medians }: PeerGroup, plot: Bounds): PeersGeometry {
   const peers = companies.filter(isPlottable);
   const peAxis = createPeerAxis(
@@ -52,15 +62,12 @@ export function buildPeersGeometry({ companies, medians }: PeerGroup, plot: Boun
     medians.roePct,
     [plot.bottom - PLOT_PADDING, plot.top + PLOT_PADDING],
   );
-  const radiusScale = scaleSqrt(
-    [0, max(peers, (peer) => peer.marketCap) || 1],
-    [0, MAXIMUM_RADIUS],
-  );
+  const getRadius = createRadiusScale(peers.map((peer) => peer.marketCap ?? 0));
   const bubbles = peers.map((peer) => ({
     peer,
     x: peAxis.getPosition(peer.pe),
     y: roeAxis.getPosition(peer.roePct),
-    radius: Math.max(MINIMUM_RADIUS, radiusScale(peer.marketCap ?? 0)),
+    radius: getRadius(peer.marketCap ?? 0),
     isOutlier: peAxis.isOutlier(peer.pe) || roeAxis.isOutlier(peer.roePct),
   }));
   return { peAxis, roeAxis, bubbles };

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { G, Path } from 'react-native-svg';
 import { ChartText } from '@/components/charts/Axes';
 import { LineChart, type LineChartGeometry } from '@/components/charts/LineChart';
-import { VALUE_AXIS_WIDTH } from '@/components/charts/plotGeometry';
+import { buildRectanglesPath, VALUE_AXIS_WIDTH } from '@/components/charts/plotGeometry';
 import type { TooltipContent } from '@/components/charts/Tooltip';
 import { COLORS } from '@/constants/tokens';
 import { getDirectionTone } from '@/constants/tones';
 import { useFormat } from '@/hooks/useFormat';
-import { buildBarsPath, getVolumeBars, groupMarkBadges, MARK_BADGE_SIZE } from './priceGeometry';
+import { getVolumeBars, groupMarkBadges, MARK_BADGE_SIZE } from './priceGeometry';
 import { MarkBadges } from './PriceMarks';
 
 const CHART_HEIGHT = 240;
@@ -69,7 +69,10 @@ export function PriceChart({
     const strip = { ...plot, top: bottom - VOLUME_HEIGHT, bottom };
     return (
       <G>
-        <Path d={buildBarsPath(getVolumeBars(xPositions, volumeShares, strip))} fill={COLORS.dim} />
+        <Path
+          d={buildRectanglesPath(getVolumeBars(xPositions, volumeShares, strip))}
+          fill={COLORS.dim}
+        />
         <ChartText x={plot.right + VALUE_AXIS_WIDTH} y={bottom - 1} textAnchor="end">
           {t('price.volumeAxis')}
         </ChartText>

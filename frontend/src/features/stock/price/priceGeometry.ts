@@ -1,11 +1,6 @@
 import type { IsoDate, PriceMark } from '@sanwen/core';
 import { bisectLeft, max } from 'd3-array';
-import {
-  type Bounds,
-  buildRectanglePath,
-  clampNumber,
-  type Point,
-} from '@/components/charts/plotGeometry';
+import { type Bounds, clampNumber, type Point } from '@/components/charts/plotGeometry';
 
 export const MARK_BADGE_SIZE = 18;
 /** Narrower bars touch, because a gap under one point only blurs them. */
@@ -32,10 +27,6 @@ export function getVolumeBars(
       bottom: strip.bottom,
     };
   });
-}
-
-export function buildBarsPath(bars: readonly Bounds[]): string {
-  return bars.map((bar) => buildRectanglePath(bar)).join('');
 }
 
 export interface MarkBadge {

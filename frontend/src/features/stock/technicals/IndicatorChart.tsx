@@ -10,16 +10,18 @@ import { useFormat } from '@/hooks/useFormat';
 
 const CHART_HEIGHT = 128;
 
-export interface IndicatorLine {
+export interface IndicatorSeries {
   label: string;
   values: (number | null)[];
 }
 
 interface IndicatorChartProps {
   dates: IsoDate[];
-  line: IndicatorLine;
+  line: IndicatorSeries;
   /** The smoothed line that accompanies `line`, drawn dashed. */
-  signalLine?: IndicatorLine;
+  signalLine?: IndicatorSeries;
+  /** Listed in the tooltip; `renderUnderlay` draws it. */
+  histogram?: IndicatorSeries;
   decimalCount: number;
   domainValues: (number | null)[];
   ticks?: number[];
@@ -30,11 +32,12 @@ interface IndicatorChartProps {
 export function IndicatorChart({
   line,
   signalLine,
+  histogram,
   decimalCount,
   ...chartProps
 }: IndicatorChartProps): ReactElement {
   const { formatDate, formatNumber } = useFormat();
-  const lines = signalLine ? [line, signalLine] : [line];
+  const tooltipSeries = [line, signalLine, histogram].filter((series) => series !== undefined);
   return (
     <Column gap="$sm">
       <LineChart
@@ -46,7 +49,7 @@ export function IndicatorChart({
         hasGlow={false}
         getTooltip={(index) => ({
           title: formatDate(chartProps.dates[index] ?? ''),
-          rows: lines.map(({ label, values }) => ({
+          rows: tooltipSeries.map(({ label, values }) => ({
             label,
             value: formatNumber(values[index] ?? null, { digits: decimalCount }),
           })),

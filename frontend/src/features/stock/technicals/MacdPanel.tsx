@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { G, Path } from 'react-native-svg';
 import { getBands, getBarBounds } from '@/components/charts/barGeometry';
 import type { LineChartGeometry } from '@/components/charts/LineChart';
-import { buildRectanglePath } from '@/components/charts/plotGeometry';
+import { buildRectanglesPath } from '@/components/charts/plotGeometry';
 import { ZoneGauge } from '@/components/charts/ZoneGauge';
 import { Chip } from '@/components/Chip';
 import { Column } from '@/components/Stack';
@@ -38,10 +38,11 @@ function Histogram({
         <Path
           key={tone}
           fill={tones[tone].color}
-          d={bars
-            .filter(({ value }) => getDirectionTone(value) === tone)
-            .map(({ x, value }) => buildRectanglePath(getBarBounds(x, barWidth, value, yScale)))
-            .join('')}
+          d={buildRectanglesPath(
+            bars
+              .filter(({ value }) => getDirectionTone(value) === tone)
+              .map(({ x, value }) => getBarBounds(x, barWidth, value, yScale)),
+          )}
         />
       ))}
     </G>
@@ -60,14 +61,16 @@ export function MacdPanel({ zone, dates, series }: MacdPanelProps): ReactElement
   const { macd, macdSignal } = series;
   const histogram = computeHistogram(macd, macdSignal);
   const [lowestValue = null, highestValue = null] = extent(macd, (value) => value);
+  // MACD is in units of price, so a low-priced security needs a third decimal.
+  const digits = macd.some((value) => Math.abs(value ?? 0) >= 1) ? 2 : 3;
   const figures = {
     ...MACD_SETTINGS,
     name: t('technicals.macd.line'),
     zone: t(`technicals.macd.zones.${zone}`),
-    value: formatNumber(macd.at(-1) ?? null, { digits: 2 }),
-    signal: formatNumber(macdSignal.at(-1) ?? null, { digits: 2 }),
-    low: formatNumber(lowestValue, { digits: 2 }),
-    high: formatNumber(highestValue, { digits: 2 }),
+    value: formatNumber(macd.at(-1) ?? null, { digits }),
+    signal: formatNumber(macdSignal.at(-1) ?? null, { digits }),
+    low: formatNumber(lowestValue, { digits }),
+    high: formatNumber(highestValue, { digits }),
     dayCount: dates.length,
   };
   return (
@@ -75,13 +78,7 @@ export function MacdPanel({ zone, dates, series }: MacdPanelProps): ReactElement
       <Headline
         figure={`${figures.name} ${figures.value}`}
         caption={t('technicals.macd.caption', figures)}
-        accessory={
-          <Chip
-            size="large"
-            label={figures.zone}
-            tone={zone === 'at_signal' ? 'neutral' : 'purple'}
-          />
-        }
+        accessory={<Chip label={figures.zone} tone={zone === 'at_signal' ? 'neutral' : 'purple'} />}
       />
       <ZoneGauge
         zones={(['below_signal', 'above_signal'] as const).map((gaugeZone) => ({
@@ -97,7 +94,8 @@ export function MacdPanel({ zone, dates, series }: MacdPanelProps): ReactElement
         dates={dates}
         line={{ label: figures.name, values: macd }}
         signalLine={{ label: t('technicals.macd.signalLine'), values: macdSignal }}
-        decimalCount={2}
+        histogram={{ label: t('technicals.macd.histogram'), values: histogram }}
+        decimalCount={digits}
         domainValues={[0, ...macdSignal, ...histogram]}
         summary={t('technicals.chartSummary', figures)}
         renderUnderlay={(geometry) => <Histogram values={histogram} geometry={geometry} />}

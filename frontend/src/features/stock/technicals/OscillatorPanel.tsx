@@ -3,7 +3,7 @@ import { extent } from 'd3-array';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Path } from 'react-native-svg';
-import { buildRectanglePath } from '@/components/charts/plotGeometry';
+import { buildRectanglesPath } from '@/components/charts/plotGeometry';
 import { ZoneGauge } from '@/components/charts/ZoneGauge';
 import { Chip } from '@/components/Chip';
 import { Column } from '@/components/Stack';
@@ -11,10 +11,12 @@ import { COLORS } from '@/constants/tokens';
 import type { Tone } from '@/constants/tones';
 import { useFormat } from '@/hooks/useFormat';
 import { Headline } from '../Headline';
-import { IndicatorChart, type IndicatorLine } from './IndicatorChart';
+import { IndicatorChart, type IndicatorSeries } from './IndicatorChart';
 
 const SETTINGS = { rsi: RSI_SETTINGS, kd: KD_SETTINGS };
 const ZONES: OscillatorZone[] = ['oversold', 'neutral', 'overbought'];
+/** The value axis reaches at least this far into each outer zone. */
+const VISIBLE_ZONE_DEPTH = 10;
 
 /** Both outer zones share a tone, so that neither reads as good or bad. */
 function getZoneTone(zone: OscillatorZone): Tone {
@@ -25,8 +27,8 @@ interface OscillatorPanelProps {
   indicator: keyof typeof SETTINGS;
   zone: OscillatorZone;
   dates: IsoDate[];
-  line: IndicatorLine;
-  signalLine?: IndicatorLine;
+  line: IndicatorSeries;
+  signalLine?: IndicatorSeries;
 }
 
 /** An indicator that runs from 0 to 100. */
@@ -56,9 +58,9 @@ export function OscillatorPanel({
   return (
     <Column testID={`indicator-${indicator}`} gap="$sm">
       <Headline
-        figure={`${line.label} ${figures.value}`}
+        figure={t(`technicals.${indicator}.figure`, figures)}
         caption={t(`technicals.${indicator}.caption`, figures)}
-        accessory={<Chip size="large" label={figures.zone} tone={getZoneTone(zone)} />}
+        accessory={<Chip label={figures.zone} tone={getZoneTone(zone)} />}
       />
       <ZoneGauge
         zones={ZONES.map((gaugeZone) => ({
@@ -75,15 +77,19 @@ export function OscillatorPanel({
         line={line}
         signalLine={signalLine}
         decimalCount={1}
-        domainValues={[0, 100]}
+        domainValues={[
+          oversold - VISIBLE_ZONE_DEPTH,
+          overbought + VISIBLE_ZONE_DEPTH,
+          ...(signalLine?.values ?? []),
+        ]}
         ticks={[oversold, 50, overbought]}
         summary={t('technicals.chartSummary', figures)}
         renderUnderlay={({ plot, yScale }) => (
           <Path
-            d={
-              buildRectanglePath({ ...plot, top: yScale(100), bottom: yScale(overbought) }) +
-              buildRectanglePath({ ...plot, top: yScale(oversold), bottom: yScale(0) })
-            }
+            d={buildRectanglesPath([
+              { ...plot, bottom: yScale(overbought) },
+              { ...plot, top: yScale(oversold) },
+            ])}
             fill={COLORS.purple}
             fillOpacity={0.09}
           />

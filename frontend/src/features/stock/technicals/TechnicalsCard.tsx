@@ -33,7 +33,7 @@ export function TechnicalsCard({ page, section, title }: SectionProps<'technical
       ) : (
         <Notice text={t('tooFewDays', { names: 'RSI' })} />
       )}
-      <Divider />
+      <Divider marginVertical="$xs" />
       {zones.kd && (
         <OscillatorPanel
           indicator="kd"
@@ -43,7 +43,7 @@ export function TechnicalsCard({ page, section, title }: SectionProps<'technical
           signalLine={{ label: 'D', values: series.d }}
         />
       )}
-      <Divider />
+      <Divider marginVertical="$xs" />
       {zones.macd ? (
         <MacdPanel zone={zones.macd} dates={dates} series={series} />
       ) : (

@@ -1,7 +1,7 @@
 import type { YearlyReturn } from '@sanwen/core';
 import type { ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
-import { buildRectanglePath } from '@/components/charts/plotGeometry';
+import { buildRectanglesPath } from '@/components/charts/plotGeometry';
 import { SweepGlow } from '@/components/charts/SweepGlow';
 import { COLORS } from '@/constants/tokens';
 import { useTones } from '@/hooks/useTones';
@@ -18,7 +18,10 @@ export function YearlyBars({ years, width, rowHeight }: YearlyBarsProps): ReactE
   const height = years.length * rowHeight;
   const { zeroX, rows } = buildYearlyGeometry(years, { width, rowHeight });
   const joinBars = (part: 'rise' | 'fall' | 'cashYield'): string =>
-    rows.map(({ [part]: bar }) => (bar ? buildRectanglePath(bar, 2) : '')).join('');
+    buildRectanglesPath(
+      rows.map((row) => row[part]),
+      2,
+    );
   const risePath = joinBars('rise');
   const fallPath = joinBars('fall');
   const totalPath = rows
