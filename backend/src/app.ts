@@ -5,6 +5,7 @@ import { mountCalendarRoutes } from './calendar/routes';
 import { createEndpointRouter } from './http/endpointRouter';
 import { createHttpApp } from './http/httpApp';
 import { mountIngestRoutes } from './ingest/routes';
+import { mountLegalRoutes } from './legal/routes';
 import { mountMarketRoutes } from './market/routes';
 import { mountPlanRoutes } from './plans/routes';
 import { mountPushRoutes } from './push/routes';
@@ -25,5 +26,6 @@ export function createApp(services: ServerServices): Express {
   mountPlanRoutes(router, services, services.plans);
   mountAccountRoutes(router, services, services.accounts);
   mountIngestRoutes(router, services);
+  mountLegalRoutes(router);
   return createHttpApp(services, router.expressRouter);
 }

@@ -7,5 +7,5 @@ export type LegalPage = 'disclaimer' | 'terms' | 'privacy';
 export function useOpenLegalPage(): (page: LegalPage) => void {
   const { apiBaseUrl } = useRuntime().services;
   const language = useLanguage();
-  return (page) => void openBrowserAsync(`${apiBaseUrl}/legal/${page}?language=${language}`);
+  return (page) => void openBrowserAsync(`${apiBaseUrl}/legal/${language}/${page}`);
 }
