@@ -11,3 +11,11 @@ export function serializeError(error: Error & { code?: unknown }): object {
 export function createLogger(level: string, destination?: DestinationStream): Logger {
   return pino({ level, serializers: { err: serializeError } }, destination);
 }
+
+/**
+ * pg-boss 10 does not await the query that marks a job finished, so a database outage surfaces as
+ * an unhandled rejection, which would otherwise end the process.
+ */
+export function logUnhandledRejections(logger: Logger): void {
+  process.on('unhandledRejection', (error) => logger.error({ err: error }, 'Unhandled rejection'));
+}
