@@ -1,19 +1,16 @@
-import { fork } from 'node:child_process';
-import { once } from 'node:events';
+import { serveWebExport } from '../../dev/server/webExport';
+import { forkApi } from './forkApi';
 
-/** Starts the servers, unless E2E_APP_URL and E2E_API_URL name running ones. */
+/** Starts the app and the API, unless E2E_APP_URL and E2E_API_URL name running ones. */
 export default async function setUpServers() {
-  if (process.env.E2E_APP_URL && process.env.E2E_API_URL) return;
-  const child = fork(new URL('startServers.ts', import.meta.url), {
-    execArgv: ['--import', 'tsx'],
-  });
-  const urls = await new Promise((resolve, reject) => {
-    child.once('message', resolve);
-    child.once('exit', (exitCode) => reject(new Error(`startServers.ts exited with ${exitCode}`)));
-  });
-  Object.assign(process.env, urls);
+  const [app, api] = await Promise.all([
+    process.env.E2E_APP_URL ? undefined : serveWebExport(),
+    process.env.E2E_API_URL ? undefined : forkApi(),
+  ]);
+  process.env.E2E_APP_URL ||= app?.url;
+  process.env.E2E_API_URL ||= api?.url;
   return async () => {
-    child.disconnect();
-    await once(child, 'exit');
+    app?.stop();
+    await api?.stop();
   };
 }

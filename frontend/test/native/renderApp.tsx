@@ -17,4 +17,6 @@ export async function renderApp(
     initialUrl,
     wrapper: ({ children }) => <RuntimeContext value={runtime}>{children}</RuntimeContext>,
   });
+  // renderRouter installs fake timers, under which no request would complete.
+  jest.useRealTimers();
 }
