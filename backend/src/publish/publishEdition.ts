@@ -18,6 +18,7 @@ import { type Clock, systemClock } from '../services';
 import { createWatchlistPart } from '../watchlist/editionPart';
 import type { EditionContext, PublishedStock } from './editionPart';
 import { type EditionScope, readEditionScope } from './editionScope';
+import { findCurrentEdition, insertEdition, switchEdition } from './editions';
 import { streamStockHistories } from './stockHistories';
 import { writeStockPages } from './stockPages';
 
@@ -125,33 +126,4 @@ async function countSecurities(database: Queryable): Promise<number> {
   );
   if (count === 0) throw new Error('Cannot publish: history holds prices but no securities.');
   return count;
-}
-
-async function insertEdition(database: Queryable, stamp: EditionStamp, now: Date): Promise<number> {
-  const { id } = await queryOne<{ id: number }>(
-    database,
-    'INSERT INTO editions (as_of, is_sample, published_at) VALUES ($1, $2, $3) RETURNING id',
-    [stamp.asOf, stamp.isSample, now],
-  );
-  return id;
-}
-
-async function findCurrentEdition(database: Queryable): Promise<EditionContext['previousEdition']> {
-  const result = await database.query<{ id: number; asOf: IsoDate }>(
-    'SELECT id, as_of AS "asOf" FROM current_edition JOIN editions ON id = edition_id',
-  );
-  return result.rows[0] ?? null;
-}
-
-/** Keeps the replaced edition for requests in flight, and deletes older ones with their pages. */
-async function switchEdition(
-  database: Queryable,
-  { editionId, previousEdition }: EditionContext,
-): Promise<void> {
-  await database.query(
-    `INSERT INTO current_edition (edition_id) VALUES ($1)
-     ON CONFLICT (is_singleton) DO UPDATE SET edition_id = excluded.edition_id`,
-    [editionId],
-  );
-  await database.query('DELETE FROM editions WHERE id < $1', [previousEdition?.id ?? editionId]);
 }

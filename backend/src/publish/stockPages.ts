@@ -17,8 +17,9 @@ import type { Queryable } from '../database/pool';
 
 const gzip = promisify(zlib.gzip);
 
-/** Enough to keep the thread pool compressing while this thread serialises. */
-const COMPRESSION_CONCURRENCY = 16;
+const INSERT_BATCH_SIZE = 32;
+/** Enough to keep the thread pool compressing while a batch is inserted. */
+const COMPRESSION_CONCURRENCY = 2 * INSERT_BATCH_SIZE;
 /** A quarter faster than the default level, for 3% more bytes. */
 const GZIP_OPTIONS = { level: 4 };
 
@@ -52,15 +53,36 @@ export async function writeStockPages(
       concurrency: COMPRESSION_CONCURRENCY,
     },
   );
-  for await (const { header, priceMarks, free, paid } of pages) {
-    await database.query({
-      name: 'insert-stock-page',
-      text: `INSERT INTO stock_pages
-               (edition_id, code, header, price_marks, free_gzipped_json, paid_gzipped_json)
-             VALUES ($1, $2, $3, $4, $5, $6)`,
-      values: [editionId, header.code, header, JSON.stringify(priceMarks), free, paid],
-    });
+  const batch: CompressedPage[] = [];
+  for await (const page of pages) {
+    batch.push(page);
+    if (batch.length === INSERT_BATCH_SIZE) await insertPages(database, editionId, batch.splice(0));
   }
+  if (batch.length > 0) await insertPages(database, editionId, batch);
+}
+
+/** Lists each row's parameters, because pg sends a Buffer as binary only outside an array. */
+async function insertPages(
+  database: Queryable,
+  editionId: number,
+  pages: CompressedPage[],
+): Promise<void> {
+  const rows = pages.map(({ header, priceMarks, free, paid }) => [
+    editionId,
+    header.code,
+    header,
+    JSON.stringify(priceMarks),
+    free,
+    paid,
+  ]);
+  let parameterCount = 0;
+  const tuples = rows.map((row) => `(${row.map(() => `$${++parameterCount}`).join()})`);
+  await database.query(
+    `INSERT INTO stock_pages
+       (edition_id, code, header, price_marks, free_gzipped_json, paid_gzipped_json)
+     VALUES ${tuples.join()}`,
+    rows.flat(),
+  );
 }
 
 /** Lists the current edition's price jumps that no share event explains, latest first. */

@@ -30,63 +30,56 @@ export function getViewsResetTime(now: Date): Date {
 }
 
 export type ViewResult =
-  | { outcome: 'opened'; gzippedJson: Buffer; viewsLeft: number | null }
+  | { outcome: 'allowed'; editionId: number; viewsLeft: number | null }
   | { outcome: 'limit_reached'; header: StockHeader }
-  | { outcome: 'unknown_code' | 'no_edition' };
+  | { outcome: 'no_page' };
 
 /**
- * Counts the view and reads the page in one statement, so both see the same edition. Reopening
- * writes nothing. A first view takes the day's row lock, under which the limit is checked again.
+ * Returns no row, and counts nothing, for a code without a page. Reopening writes nothing.
+ * A first view takes the day's row lock, under which the limit is checked.
  */
-const OPEN_PAGE_SQL = `
+const RECORD_VIEW_SQL = `
   WITH page AS (
-    SELECT code, header, CASE WHEN $5 THEN paid_gzipped_json ELSE free_gzipped_json END AS body
-    FROM current_edition
-    LEFT JOIN stock_pages ON stock_pages.edition_id = current_edition.edition_id AND code = $3
-  ), reopened AS (
-    SELECT cardinality(codes) AS view_count FROM view_logs
-    WHERE user_id = $1 AND view_date = $2 AND $3 = ANY(codes)
+    SELECT edition_id, header, (
+      SELECT cardinality(codes) FROM view_logs
+      WHERE user_id = $1 AND view_date = $2 AND $3 = ANY(codes)
+    ) AS reopened_view_count
+    FROM stock_pages WHERE edition_id = (SELECT edition_id FROM current_edition) AND code = $3
   ), counted AS (
     INSERT INTO view_logs AS log (user_id, view_date, codes)
-    SELECT $1, $2, ARRAY[$3] FROM page WHERE code IS NOT NULL AND NOT EXISTS (SELECT FROM reopened)
+    SELECT $1, $2, ARRAY[$3] FROM page WHERE reopened_view_count IS NULL
     ON CONFLICT (user_id, view_date) DO UPDATE SET codes = array_remove(log.codes, $3) || $3
     WHERE $4::integer IS NULL OR cardinality(log.codes) < $4 OR $3 = ANY(log.codes)
     RETURNING cardinality(codes) AS view_count
   )
-  SELECT view_count AS "viewCount",
-         CASE WHEN view_count IS NOT NULL THEN body END AS body,
-         CASE WHEN view_count IS NULL THEN header END AS header
-  FROM page LEFT JOIN (TABLE reopened UNION ALL TABLE counted) allowed ON true`;
+  SELECT edition_id AS "editionId", coalesce(reopened_view_count, view_count) AS "viewCount",
+         CASE WHEN coalesce(reopened_view_count, view_count) IS NULL THEN header END AS header
+  FROM page LEFT JOIN counted ON true`;
 
-/** Opens the current edition's page of `code` in the viewer's cut, using a view unless it is free. */
-export async function openStockPage(
+type ViewRow = { editionId: number } & (
+  { viewCount: number } | { viewCount: null; header: StockHeader }
+);
+
+/** Uses one of the viewer's views on `code`, unless they already opened it on that Taipei day. */
+export async function recordView(
   database: Queryable,
   { userId, tier }: Viewer,
   code: string,
   now: Date,
 ): Promise<ViewResult> {
-  const { dailyViewLimit, hasPaidSections } = TIER_FEATURES[tier];
-  const result = await database.query<{
-    viewCount: number | null;
-    body: Buffer | null;
-    header: StockHeader | null;
-  }>({
-    name: 'open-stock-page',
-    text: OPEN_PAGE_SQL,
-    values: [userId, getTaipeiDate(now), code, dailyViewLimit, hasPaidSections],
+  const result = await database.query<ViewRow>({
+    name: 'record-view',
+    text: RECORD_VIEW_SQL,
+    values: [userId, getTaipeiDate(now), code, TIER_FEATURES[tier].dailyViewLimit],
   });
   const [row] = result.rows;
-  if (!row) return { outcome: 'no_edition' };
-  if (row.body) {
-    return {
-      outcome: 'opened',
-      gzippedJson: row.body,
-      viewsLeft: computeViewsLeft(tier, row.viewCount ?? 0),
-    };
-  }
-  return row.header
-    ? { outcome: 'limit_reached', header: row.header }
-    : { outcome: 'unknown_code' };
+  if (!row) return { outcome: 'no_page' };
+  if (row.viewCount === null) return { outcome: 'limit_reached', header: row.header };
+  return {
+    outcome: 'allowed',
+    editionId: row.editionId,
+    viewsLeft: computeViewsLeft(tier, row.viewCount),
+  };
 }
 
 /** Yesterday's rows stay, since a server whose clock lags may still count against them. */

@@ -4,7 +4,7 @@ import { getYear } from '../../dates';
 import type { Security } from '../../history';
 import { encodeDayDeltas, type EpochDay, fromEpochDay, toEpochDay } from '../epochDays';
 import type { MarketContext } from '../marketContext';
-import { getLastValue, getValueAt, roundFigure } from '../numbers';
+import { getLastValue, getValueAt } from '../numbers';
 import type { PeGap, ValuationSection } from '../schemas/verdictSections';
 import type { PeColumns } from '../stockHistory';
 import { selectThinnedIndexes } from '../thinning';
