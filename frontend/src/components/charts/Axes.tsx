@@ -6,9 +6,9 @@ import { useFormat } from '@/hooks/useFormat';
 import { type DateTick, getDateTicks } from './dateTicks';
 import {
   type Bounds,
+  getValueTickCount,
   type Point,
   VALUE_AXIS_WIDTH,
-  VALUE_TICK_COUNT,
   type ValueScale,
 } from './plotGeometry';
 
@@ -34,7 +34,7 @@ interface ValueAxisProps {
 
 /** Gridlines, labelled to the right of the plot. */
 export function ValueAxis({ plot, yScale, formatTick, ticks }: ValueAxisProps): ReactElement {
-  const values = ticks ?? yScale.ticks(VALUE_TICK_COUNT);
+  const values = ticks ?? yScale.ticks(getValueTickCount(plot));
   return (
     <G>
       <Path

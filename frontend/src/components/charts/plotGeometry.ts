@@ -17,7 +17,7 @@ export type ValueScale = ScaleLinear<number, number>;
 
 export const VALUE_AXIS_WIDTH = 46;
 export const DATE_AXIS_HEIGHT = 22;
-export const VALUE_TICK_COUNT = 4;
+const VALUE_TICK_SPACING = 40;
 /** Leaves room for markers and for half a line of axis text. */
 const PLOT_MARGIN = 8;
 
@@ -38,6 +38,11 @@ export function createValueScale(values: readonly (number | null)[], plot: Bound
   const margin = (high - low) * 0.05 || Math.abs(high) * 0.01 || 1;
   const lowerBound = low >= 0 && high > 0 ? Math.max(0, low - margin) : low - margin;
   return scaleLinear([lowerBound, high + margin], [plot.bottom, plot.top]).clamp(true);
+}
+
+/** The approximate number of gridlines that suits the plot's height. */
+export function getValueTickCount({ top, bottom }: Bounds): number {
+  return clampNumber((bottom - top) / VALUE_TICK_SPACING, 3, 5);
 }
 
 export function clampNumber(value: number, minimum: number, maximum: number): number {

@@ -8,17 +8,29 @@ interface HeadlineProps {
   figure: string;
   caption: string;
   tone?: Tone;
+  /** Smaller, for a card that has several headlines. */
+  isCompact?: boolean;
   /** Shown to the right of the figure, or below it where both do not fit. */
   accessory?: ReactNode;
 }
 
 /** The figure that opens a section. */
-export function Headline({ figure, caption, tone, accessory }: HeadlineProps): ReactElement {
+export function Headline({
+  figure,
+  caption,
+  tone,
+  isCompact,
+  accessory,
+}: HeadlineProps): ReactElement {
   const tones = useTones();
   return (
     <Column testID="headline">
       <Row justifyContent="space-between" flexWrap="wrap" columnGap="$sm">
-        <Text variant="verdict" color={tone ? tones[tone].color : '$text'} flexShrink={1}>
+        <Text
+          variant={isCompact ? 'figure' : 'verdict'}
+          color={tone ? tones[tone].color : '$text'}
+          flexShrink={1}
+        >
           {figure}
         </Text>
         {accessory}

@@ -4,11 +4,13 @@ import { Notice } from '@/components/Notice';
 
 /**
  * Warns that figures span an unexplained price jump: `all` of a section's figures, or those
- * `marked` with `JUMP_SUFFIX`.
+ * `marked` by `addJumpMark`.
  */
 export function JumpNotice({ scope }: { scope: 'all' | 'marked' }): ReactElement {
   const { t } = useTranslation('stockCharts');
   return <Notice testID="jump-notice" tone="amber" icon="alert" text={t(`jump.${scope}`)} />;
 }
 
-export const JUMP_SUFFIX = '*';
+export function addJumpMark(text: string, spansUnexplainedJump = false): string {
+  return spansUnexplainedJump ? `${text}*` : text;
+}

@@ -34,7 +34,7 @@ export const stockCharts = {
     splitSize: 'Split, 1 share into {{shareCount}}',
     reverseSplitSize: 'Reverse split, {{shareCount}} shares into 1',
     jumpSize: 'Unexplained jump of {{change}}',
-    adjusted: 'Earlier prices are adjusted, except for cash dividends.',
+    adjusted: 'Prices are adjusted, except for cash dividends.',
     repeatedMark: '{{name}}, {{markCount}} times · latest {{date}}',
     summary:
       'Line chart of the adjusted {{priceNoun}} with volume, {{period}}: from {{start}} to {{end}}, a change of {{change}}. Highest {{high}}, lowest {{low}}.',

@@ -11,7 +11,7 @@ export const stockCharts: Translations<typeof english> = {
   },
   period: '{{start}} – {{end}}',
   listSeparator: '、',
-  tooFewDays: '交易日數不足，尚無法計算：{{names}}。',
+  tooFewDays: '交易日數不足，尚無：{{names}}',
   jump: {
     all: '期間內股價曾出現超過漲跌幅限制的跳動，且查無對應事件，數字可能失真。',
     marked: '標示 * 的數字可能失真：期間內股價曾出現超過漲跌幅限制的跳動，且查無對應事件。',

@@ -8,9 +8,28 @@ import {
   DATE_AXIS_HEIGHT,
 } from '@/components/charts/plotGeometry';
 import { COLORS, RADII } from '@/constants/tokens';
-import { useFormat } from '@/hooks/useFormat';
+import { formatNumber } from '@/utils/numberFormat';
+import type { PeerAxis } from './peerAxis';
 import type { PeersGeometry } from './peersGeometry';
 import type { PeerFigures } from './usePeerText';
+
+const TITLE_STYLE = { textAnchor: 'end', fontWeight: '700', fill: COLORS.softText } as const;
+const BAND_PREFIXES = { low: '≤', high: '≥' };
+
+function listLabels(axis: PeerAxis, unit: string): { position: number; text: string }[] {
+  const formatValue = (value: number): string => formatNumber(value, { maxDigits: 2 }) + unit;
+  return [
+    ...axis.ticks.map((tick) => ({ position: axis.getPosition(tick), text: formatValue(tick) })),
+    ...axis.outlierBands.map(({ side, limit, position }) => ({
+      position,
+      text: BAND_PREFIXES[side] + formatValue(limit),
+    })),
+  ];
+}
+
+function listBreaks(axis: PeerAxis): number[] {
+  return axis.outlierBands.map((band) => band.breakPosition);
+}
 
 interface PeersAxesProps {
   plot: Bounds;
@@ -22,7 +41,6 @@ interface PeersAxesProps {
 /** The plot's background: grid, medians, axis labels, and a gap where an axis is broken. */
 export function PeersAxes({ plot, width, geometry, medians }: PeersAxesProps): ReactElement {
   const { t } = useTranslation('stockCharts');
-  const { formatNumber, formatPercent } = useFormat();
   const { peAxis, roeAxis } = geometry;
   const buildVerticalLine = (x: number): string => `M${x},${plot.top}V${plot.bottom}`;
   const buildHorizontalLine = (y: number): string => `M${plot.left},${y}H${plot.right}`;
@@ -44,27 +62,25 @@ export function PeersAxes({ plot, width, geometry, medians }: PeersAxesProps): R
         stroke={COLORS.muted}
         strokeDasharray={[4, 4]}
       />
-      <Path d={buildLines(peAxis.breaks, roeAxis.breaks)} stroke={COLORS.card} strokeWidth={5} />
-      {peAxis.ticks.map((tick) => (
-        <ChartText key={tick} x={peAxis.getPosition(tick)} y={peLabelY} textAnchor="middle">
-          {formatNumber(tick, { maxDigits: 2 })}
+      <Path
+        d={buildLines(listBreaks(peAxis), listBreaks(roeAxis))}
+        stroke={COLORS.card}
+        strokeWidth={5}
+      />
+      {listLabels(peAxis, '').map(({ position, text }) => (
+        <ChartText key={position} x={position} y={peLabelY} textAnchor="middle">
+          {text}
         </ChartText>
       ))}
-      {roeAxis.ticks.map((tick) => (
-        <ChartText key={tick} x={width} y={roeAxis.getPosition(tick) + 4} textAnchor="end">
-          {formatPercent(tick, { digits: 0, maxDigits: 2 })}
+      {listLabels(roeAxis, '%').map(({ position, text }) => (
+        <ChartText key={position} x={width} y={position + 4} textAnchor="end">
+          {text}
         </ChartText>
       ))}
-      <ChartText
-        x={width}
-        y={plot.top + 10}
-        textAnchor="end"
-        fontWeight="700"
-        fill={COLORS.softText}
-      >
+      <ChartText {...TITLE_STYLE} x={width} y={plot.top + 10}>
         {t('peers.roe')}
       </ChartText>
-      <ChartText x={plot.right - 4} y={peLabelY} fontWeight="700" fill={COLORS.softText}>
+      <ChartText {...TITLE_STYLE} x={width} y={peLabelY}>
         {t('peers.pe')}
       </ChartText>
     </G>

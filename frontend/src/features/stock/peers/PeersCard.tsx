@@ -46,10 +46,12 @@ export function PeersCard({ page, section, title }: SectionProps<'peers'>): Reac
     <Card title={title} subtitle={t('peers.subtitle', figures)} tone="purple">
       <Row flexWrap="wrap" columnGap="$xl" rowGap="$sm">
         <Headline
+          isCompact
           figure={`${t('peers.pe')} ${figures.pe}`}
           caption={`${t('peers.median')} ${medians.pe}`}
         />
         <Headline
+          isCompact
           figure={`${t('peers.roe')} ${figures.roe}`}
           caption={`${t('peers.median')} ${medians.roe}`}
         />

@@ -14,7 +14,7 @@ import { buildPeersGeometry, findTouchedBubble } from './peersGeometry';
 import { usePeerText } from './usePeerText';
 
 const CHART_HEIGHT = 300;
-const ROE_AXIS_WIDTH = 38;
+const ROE_AXIS_WIDTH = 40;
 
 interface PeersChartProps {
   section: PeersSection;

@@ -9,7 +9,7 @@ import { openStock } from '@/utils/navigation';
 import { isPlottable } from './peersGeometry';
 import { usePeerText } from './usePeerText';
 
-const NAME_FLEX = 1.5;
+const COLUMN_FLEX = { name: 8, pe: 4, roe: 5.5, marketCap: 6 };
 const FIGURE_COLUMNS = ['pe', 'roe', 'marketCap'] as const;
 
 interface FigureCellsProps {
@@ -24,7 +24,9 @@ function FigureCells({ cells, variant = 'control' }: FigureCellsProps): ReactEle
       variant={variant}
       muted={variant !== 'control'}
       tabular
-      flex={1}
+      flex={COLUMN_FLEX[column]}
+      numberOfLines={1}
+      adjustsFontSizeToFit
       textAlign="right"
     >
       {cells[column]}
@@ -58,7 +60,7 @@ function PeerRow({ peer, isOwn, isSelected, onSelect }: PeerRowProps): ReactElem
         onPress={() => onSelect(isSelected ? null : peer.code)}
         layout={{ flexDirection: 'row', alignItems: 'center' }}
       >
-        <Column flex={NAME_FLEX}>
+        <Column flex={COLUMN_FLEX.name}>
           <Text variant="control" numberOfLines={1} color={isOwn ? '$accent' : '$text'}>
             {name}
           </Text>
@@ -109,14 +111,14 @@ export function PeersTable({
   return (
     <Column>
       <Row paddingBottom="$xs" borderBottomWidth={1} borderColor="$gridline">
-        <Column flex={NAME_FLEX} />
+        <Column flex={COLUMN_FLEX.name} />
         <FigureCells
           variant="caption"
           cells={{ pe: t('peers.pe'), roe: t('peers.roe'), marketCap: t('peers.marketCap') }}
         />
       </Row>
       <Row accessible paddingVertical="$sm">
-        <Text variant="note" muted flex={NAME_FLEX}>
+        <Text variant="note" muted flex={COLUMN_FLEX.name}>
           {t('peers.median')}
         </Text>
         <FigureCells variant="note" cells={formatFigures(section.medians)} />

@@ -1,19 +1,27 @@
-import { extent, median as computeMedian } from 'd3-array';
+import { extent, max, median as computeMedian, min } from 'd3-array';
 import { scaleLinear } from 'd3-scale';
 
 /** A value this many median absolute deviations from the centre is an outlier. */
 const OUTLIER_DEVIATIONS = 7;
 /** The length of the band at either end of an axis that holds its outliers. */
-const OUTLIER_BAND_LENGTH = 34;
+const OUTLIER_BAND_LENGTH = 40;
 const TICK_SPACING = 50;
+
+interface OutlierBand {
+  side: 'low' | 'high';
+  /** The whole number that every outlier in the band reaches or passes. */
+  limit: number;
+  position: number;
+  /** Where the scale ends and the band begins. */
+  breakPosition: number;
+}
 
 export interface PeerAxis {
   /** An outlier is placed in the outlier band on its side. */
   getPosition(value: number): number;
   isOutlier(value: number): boolean;
   ticks: number[];
-  /** The positions at which the scale ends and an outlier band begins. */
-  breaks: number[];
+  outlierBands: OutlierBand[];
 }
 
 /** Returns the extent of `median` and of the `values` that are not outliers. */
@@ -46,22 +54,37 @@ export function createPeerAxis(
 ): PeerAxis {
   const [low, high] = getDomain(values, median);
   const bandLength = OUTLIER_BAND_LENGTH * Math.sign(end - start);
-  const hasLowOutlier = values.some((value) => value < low);
-  const hasHighOutlier = values.some((value) => value > high);
-  const scale = scaleLinear(
-    [low, high],
-    [hasLowOutlier ? start + bandLength : start, hasHighOutlier ? end - bandLength : end],
-  );
+  const lowOutlier = max(values.filter((value) => value < low));
+  const highOutlier = min(values.filter((value) => value > high));
+  const outlierBands: OutlierBand[] = [];
+  if (lowOutlier !== undefined) {
+    const breakPosition = start + bandLength / 2;
+    outlierBands.push({
+      side: 'low',
+      limit: Math.ceil(lowOutlier),
+      position: start,
+      breakPosition,
+    });
+  }
+  if (highOutlier !== undefined) {
+    const breakPosition = end - bandLength / 2;
+    outlierBands.push({
+      side: 'high',
+      limit: Math.floor(highOutlier),
+      position: end,
+      breakPosition,
+    });
+  }
+  const scaleStart = lowOutlier === undefined ? start : start + bandLength;
+  const scaleEnd = highOutlier === undefined ? end : end - bandLength;
+  const scale = scaleLinear([low, high], [scaleStart, scaleEnd]);
   return {
     getPosition(value) {
       if (value < low) return start;
       return value > high ? end : scale(value);
     },
     isOutlier: (value) => value < low || value > high,
-    ticks: scale.ticks(Math.abs(scale(high) - scale(low)) / TICK_SPACING || 1),
-    breaks: [
-      ...(hasLowOutlier ? [start + bandLength / 2] : []),
-      ...(hasHighOutlier ? [end - bandLength / 2] : []),
-    ],
+    ticks: scale.ticks(Math.abs(scaleEnd - scaleStart) / TICK_SPACING),
+    outlierBands,
   };
 }

@@ -11,7 +11,7 @@ import { getDirectionTone } from '@/constants/tones';
 import { useFormat } from '@/hooks/useFormat';
 import { useTones } from '@/hooks/useTones';
 import { Headline } from '../Headline';
-import { JumpNotice } from '../JumpNotice';
+import { addJumpMark, JumpNotice } from '../JumpNotice';
 import type { SectionProps } from '../sectionTypes';
 import { usePriceTerms } from '../usePriceTerms';
 import { Working } from '../Working';
@@ -64,7 +64,7 @@ export function PriceCard({ page, section, title }: SectionProps<'price'>): Reac
       }
     >
       <Headline
-        figure={figures.change}
+        figure={addJumpMark(figures.change, spansUnexplainedJump)}
         tone={tone}
         caption={figures.period}
         accessory={

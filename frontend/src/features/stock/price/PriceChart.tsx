@@ -9,7 +9,7 @@ import type { TooltipContent } from '@/components/charts/Tooltip';
 import { COLORS } from '@/constants/tokens';
 import { getDirectionTone } from '@/constants/tones';
 import { useFormat } from '@/hooks/useFormat';
-import { getVolumeBars, groupMarkBadges, MARK_BADGE_SIZE } from './priceGeometry';
+import { getVolumeBars, MARK_BADGE_SIZE, placeMarks } from './priceGeometry';
 import { MarkBadges } from './PriceMarks';
 
 const CHART_HEIGHT = 240;
@@ -77,8 +77,8 @@ export function PriceChart({
           {t('price.volumeAxis')}
         </ChartText>
         <MarkBadges
-          badges={groupMarkBadges(marks, dates, shape.points, plot)}
-          y={plot.bottom + (MARK_BADGE_SIZE + VOLUME_GAP) / 2}
+          placements={placeMarks(marks, dates, shape.points)}
+          y={strip.top - MARK_BADGE_SIZE / 2}
         />
       </G>
     );

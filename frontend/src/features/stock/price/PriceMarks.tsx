@@ -9,48 +9,54 @@ import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { COLORS } from '@/constants/tokens';
 import { useFormat } from '@/hooks/useFormat';
-import { MARK_BADGE_SIZE, type MarkBadge } from './priceGeometry';
+import { MARK_BADGE_SIZE, type MarkPlacement } from './priceGeometry';
 
 const BADGE_RADIUS = MARK_BADGE_SIZE / 2;
 
-/** Shows the kind's symbol, or the count where several marks share the badge. */
-function Badge({ x, y, kinds }: Point & Pick<MarkBadge, 'kinds'>): ReactElement {
+function Badge({ x, y, kind }: Point & Pick<PriceMark, 'kind'>): ReactElement {
   const { t } = useTranslation('stockCharts');
-  const hasJump = kinds.includes('unexplained_jump');
-  const [kind] = kinds;
+  const isJump = kind === 'unexplained_jump';
   return (
     <G>
       <Circle
         cx={x}
         cy={y}
         r={BADGE_RADIUS - 0.5}
-        fill={hasJump ? COLORS.amberTint : COLORS.raised}
-        stroke={hasJump ? COLORS.amber : COLORS.dim}
+        fill={isJump ? COLORS.amberTint : COLORS.raised}
+        stroke={isJump ? COLORS.amber : COLORS.dim}
       />
       <ChartText
         x={x}
         y={y + 4}
         textAnchor="middle"
         fontWeight="700"
-        fill={hasJump ? COLORS.amber : COLORS.text}
+        fill={isJump ? COLORS.amber : COLORS.text}
       >
-        {kind && kinds.length === 1 ? t(`price.markSymbols.${kind}`) : kinds.length}
+        {t(`price.markSymbols.${kind}`)}
       </ChartText>
     </G>
   );
 }
 
-/** Badges in a row at `y`, each joined to its days on the price line. */
-export function MarkBadges({ badges, y }: { badges: MarkBadge[]; y: number }): ReactElement {
-  const stems = badges.flatMap(({ x, points }) =>
-    points.map((point) => `M${point.x},${point.y}V${y}H${x}`),
-  );
+/** Badges in a row at `y`, each joined to its day on the price line. */
+export function MarkBadges({
+  placements,
+  y,
+}: {
+  placements: MarkPlacement[];
+  y: number;
+}): ReactElement {
   return (
     <G>
-      <Path d={stems.join('')} fill="none" stroke={COLORS.dim} strokeDasharray={[2, 3]} />
-      {badges.map(({ x, kinds }) => (
-        <Badge key={x} x={x} y={y} kinds={kinds} />
-      ))}
+      <Path
+        d={placements.map(({ point }) => `M${point.x},${point.y}V${y}`).join('')}
+        stroke={COLORS.dim}
+        strokeDasharray={[2, 3]}
+      />
+      {placements.map(
+        ({ badgeX, kind }) =>
+          badgeX !== null && <Badge key={badgeX} x={badgeX} y={y} kind={kind} />,
+      )}
     </G>
   );
 }
@@ -90,7 +96,7 @@ export function MarkLegend({ marks }: { marks: PriceMark[] }): ReactElement {
       {groups(marks, (mark) => mark.kind).map(([kind, kindMarks]) => (
         <Row key={kind} gap="$sm" alignItems="flex-start">
           <Svg width={MARK_BADGE_SIZE} height={MARK_BADGE_SIZE}>
-            <Badge x={BADGE_RADIUS} y={BADGE_RADIUS} kinds={[kind]} />
+            <Badge x={BADGE_RADIUS} y={BADGE_RADIUS} kind={kind} />
           </Svg>
           <Text variant="small" muted flex={1}>
             {describeGroup(kindMarks)}

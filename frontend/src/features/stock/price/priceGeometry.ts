@@ -1,11 +1,18 @@
 import type { IsoDate, PriceMark } from '@sanwen/core';
-import { bisectLeft, max } from 'd3-array';
-import { type Bounds, clampNumber, type Point } from '@/components/charts/plotGeometry';
+import { bisectLeft, max, sort } from 'd3-array';
+import type { Bounds, Point } from '@/components/charts/plotGeometry';
 
 export const MARK_BADGE_SIZE = 18;
 /** Narrower bars touch, because a gap under one point only blurs them. */
 const MINIMUM_SEPARATED_BAR_WIDTH = 3;
 const BAR_PADDING_RATIO = 0.15;
+/** Lower numbers get their badges first. */
+const MARK_PRIORITIES: Record<PriceMark['kind'], number> = {
+  unexplained_jump: 0,
+  split: 1,
+  capital_reduction: 1,
+  ex_rights: 2,
+};
 
 /** Returns one bar for each volume, reaching halfway to its neighbours, scaled to fill `strip`. */
 export function getVolumeBars(
@@ -29,33 +36,30 @@ export function getVolumeBars(
   });
 }
 
-export interface MarkBadge {
-  x: number;
-  kinds: PriceMark['kind'][];
-  /** Where each mark lies on the price line. */
-  points: Point[];
+export interface MarkPlacement {
+  kind: PriceMark['kind'];
+  /** Where the mark lies on the price line. */
+  point: Point;
+  /** Null where the badge would overlap that of an earlier or more important mark. */
+  badgeX: number | null;
 }
 
-/** Merges marks whose badges would overlap. `points` has one entry for each of `dates`. */
-export function groupMarkBadges(
+/** `points` has one entry for each of `dates`. */
+export function placeMarks(
   marks: readonly PriceMark[],
   dates: readonly IsoDate[],
   points: readonly (Point | null)[],
-  plot: Bounds,
-): MarkBadge[] {
-  const badges: MarkBadge[] = [];
-  const radius = MARK_BADGE_SIZE / 2;
-  for (const { date, kind } of marks) {
+): MarkPlacement[] {
+  const placements: MarkPlacement[] = [];
+  for (const { date, kind } of sort(marks, (mark) => MARK_PRIORITIES[mark.kind])) {
     const point = points[bisectLeft(dates, date)];
     if (!point) continue;
-    const x = clampNumber(point.x, plot.left + radius, plot.right - radius);
-    const previousBadge = badges.at(-1);
-    if (previousBadge && x - previousBadge.x < MARK_BADGE_SIZE) {
-      previousBadge.kinds.push(kind);
-      previousBadge.points.push(point);
-    } else {
-      badges.push({ x, kinds: [kind], points: [point] });
-    }
+    // Only the left edge needs a limit; the value axis leaves room on the right.
+    const x = Math.max(point.x, MARK_BADGE_SIZE / 2);
+    const isOccupied = placements.some(
+      ({ badgeX }) => badgeX !== null && Math.abs(badgeX - x) < MARK_BADGE_SIZE,
+    );
+    placements.push({ kind, point, badgeX: isOccupied ? null : x });
   }
-  return badges;
+  return placements;
 }

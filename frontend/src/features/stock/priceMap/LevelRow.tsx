@@ -3,7 +3,7 @@ import { SignedText } from '@/components/SignedText';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useFormat } from '@/hooks/useFormat';
-import { JUMP_SUFFIX } from '../JumpNotice';
+import { addJumpMark } from '../JumpNotice';
 import { LEVEL_COLORS } from './levelColors';
 import type { PriceMapRow } from './priceMapGeometry';
 
@@ -35,8 +35,7 @@ export function LevelRow({ row, label, height }: LevelRowProps): ReactElement {
       />
       <Column flexGrow={1}>
         <Text variant="caption" color={isClose ? '$softText' : '$muted'}>
-          {label}
-          {row.spansUnexplainedJump && JUMP_SUFFIX}
+          {addJumpMark(label, row.spansUnexplainedJump)}
         </Text>
         <Row justifyContent="space-between" gap="$md">
           <Text variant={isClose ? 'value' : 'control'} tabular>

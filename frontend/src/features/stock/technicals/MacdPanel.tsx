@@ -76,6 +76,7 @@ export function MacdPanel({ zone, dates, series }: MacdPanelProps): ReactElement
   return (
     <Column testID="indicator-macd" gap="$sm">
       <Headline
+        isCompact
         figure={`${figures.name} ${figures.value}`}
         caption={t('technicals.macd.caption', figures)}
         accessory={<Chip label={figures.zone} tone={zone === 'at_signal' ? 'neutral' : 'purple'} />}

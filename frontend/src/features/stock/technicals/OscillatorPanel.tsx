@@ -58,6 +58,7 @@ export function OscillatorPanel({
   return (
     <Column testID={`indicator-${indicator}`} gap="$sm">
       <Headline
+        isCompact
         figure={t(`technicals.${indicator}.figure`, figures)}
         caption={t(`technicals.${indicator}.caption`, figures)}
         accessory={<Chip label={figures.zone} tone={getZoneTone(zone)} />}

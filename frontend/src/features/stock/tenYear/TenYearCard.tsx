@@ -5,7 +5,7 @@ import { Chip } from '@/components/Chip';
 import { Tile, TileGrid } from '@/components/Tile';
 import { useFormat } from '@/hooks/useFormat';
 import { Headline } from '../Headline';
-import { JumpNotice } from '../JumpNotice';
+import { addJumpMark, JumpNotice } from '../JumpNotice';
 import type { SectionProps } from '../sectionTypes';
 import { usePriceTerms } from '../usePriceTerms';
 import { Working } from '../Working';
@@ -36,7 +36,10 @@ export function TenYearCard({ page, section, title }: SectionProps<'tenYear'>): 
       accessory={section.isLessThanTenYears && <Chip label={t('tenYear.lessThanTenYears')} />}
     >
       <Headline
-        figure={t(pctFromHigh === 0 ? 'tenYear.atHigh' : 'tenYear.belowHigh', figures)}
+        figure={addJumpMark(
+          t(pctFromHigh === 0 ? 'tenYear.atHigh' : 'tenYear.belowHigh', figures),
+          section.spansUnexplainedJump,
+        )}
         caption={t(
           section.isLessThanTenYears ? 'tenYear.highSince' : 'tenYear.tenYearHigh',
           figures,

@@ -13,11 +13,11 @@ import { ChartText, LevelLine } from '@/components/charts/Axes';
 import { LineChart, type LineChartGeometry } from '@/components/charts/LineChart';
 import { VALUE_AXIS_WIDTH } from '@/components/charts/plotGeometry';
 import type { TooltipContent } from '@/components/charts/Tooltip';
-import { COLORS } from '@/constants/tokens';
+import { COLORS, SPACE } from '@/constants/tokens';
 import { useFormat } from '@/hooks/useFormat';
 import { getLabelCenterX } from './tenYearGeometry';
 
-const CHART_HEIGHT = 232;
+const CHART_HEIGHT = 240;
 const LABEL_HEIGHT = 18;
 const KNOB_WIDTH = 38;
 const KNOB_HEIGHT = 20;
@@ -134,7 +134,7 @@ export function TenYearChart({
       strokeWidth={1.75}
       height={CHART_HEIGHT}
       headerHeight={LABEL_HEIGHT / 2}
-      footerHeight={LABEL_HEIGHT}
+      footerHeight={LABEL_HEIGHT + SPACE.xs}
       ticks={[]}
       summary={summary}
       getTooltip={getTooltip}

@@ -9,7 +9,7 @@ import { getDirectionTone } from '@/constants/tones';
 import { useFormat } from '@/hooks/useFormat';
 import { useTones } from '@/hooks/useTones';
 import { Headline } from '../Headline';
-import { JumpNotice } from '../JumpNotice';
+import { addJumpMark, JumpNotice } from '../JumpNotice';
 import type { SectionProps } from '../sectionTypes';
 import { usePriceTerms } from '../usePriceTerms';
 import { Working } from '../Working';
@@ -45,7 +45,7 @@ export function YearlyReturnsCard({
   return (
     <Card title={title} tone="accent">
       <Headline
-        figure={figures.total}
+        figure={addJumpMark(figures.total, latestYear?.spansUnexplainedJump)}
         tone={getDirectionTone(latestTotalPct)}
         caption={t('yearlyReturns.caption', figures)}
       />

@@ -7,7 +7,7 @@ import { SignedText } from '@/components/SignedText';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useFormat } from '@/hooks/useFormat';
-import { JUMP_SUFFIX } from '../JumpNotice';
+import { addJumpMark } from '../JumpNotice';
 import { YearlyBars } from './YearlyBars';
 
 /** Sizes at the default text size. */
@@ -30,7 +30,7 @@ function YearRow({ year, partialYearLabel, fontScale }: YearRowProps): ReactElem
   const formatReturn = (pct: number | null): string =>
     formatPercent(pct, { digits: (pct ?? 0) < WHOLE_PERCENT_MINIMUM ? 1 : 0, signed: true });
   const figures = {
-    year: year.year,
+    year: addJumpMark(String(year.year), year.spansUnexplainedJump),
     total: formatReturn(year.totalPct),
     priceChange: formatReturn(year.priceChangePct),
     dividend: formatNumber(year.dividendPerShare, { digits: 1, maxDigits: 2 }),
@@ -48,8 +48,7 @@ function YearRow({ year, partialYearLabel, fontScale }: YearRowProps): ReactElem
     >
       <Column flex={1}>
         <Text variant="control" tabular color="$softText">
-          {year.year}
-          {year.spansUnexplainedJump && JUMP_SUFFIX}
+          {figures.year}
         </Text>
         {year.isYearToDate && (
           <Text variant="caption" muted>
