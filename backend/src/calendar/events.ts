@@ -20,7 +20,7 @@ export async function readTradingCalendar(
   const recordedDays = await database.query<{ date: IsoDate }>(
     `SELECT day AS date
      FROM (SELECT $1::date + generate_series(0, $2::date - $1::date) AS day) days
-     WHERE day IN (SELECT date FROM history.index_days)
+     WHERE day IN (SELECT date FROM history.index_days UNION SELECT date FROM ingest.trading_days)
         OR day = (SELECT min(date) FROM history.prices WHERE date >= day)
      ORDER BY day`,
     bounds,

@@ -1,8 +1,9 @@
 import { getTaipeiDate, type IsoDate, type StockChange } from '@sanwen/core';
 import type { Queryable } from '../database/pool';
+import { listRecentRuns } from '../ingest/runLog';
 import { readSummary } from '../market/summaries';
 import type { BaseServices } from '../services';
-import { type ChangedStock, composeDigestText } from './digestText';
+import { type ChangedStock, composeDigestText, type DigestChange } from './digestText';
 import type { PushMessage, PushSender } from './pushSender';
 import { type Audience, claimRecipients, type Recipient } from './recipients';
 import { composeSummaryText } from './summaryText';
@@ -17,8 +18,13 @@ async function isCurrentEditionDate(database: Queryable, date: IsoDate): Promise
   return result.rowCount === 1;
 }
 
+async function isIngestRunning({ pool, clock }: BaseServices): Promise<boolean> {
+  const runs = await listRecentRuns(pool, clock.now());
+  return runs.some((run) => run.kind === 'ingest' && run.outcome === 'running');
+}
+
 /** A verdict that appears or disappears often reflects a late report, not the stock. */
-function isNotifiable(change: StockChange): boolean {
+function isDigestChange(change: StockChange): change is DigestChange {
   return !('after' in change) || (change.before !== null && change.after !== null);
 }
 
@@ -30,7 +36,7 @@ async function readChangedStocks(database: Queryable, date: IsoDate): Promise<Ch
     [date],
   );
   return result.rows.flatMap(({ changes, ...stock }) => {
-    const change = changes.find(isNotifiable);
+    const change = changes.find(isDigestChange);
     return change ? [{ ...stock, change }] : [];
   });
 }
@@ -88,5 +94,6 @@ export async function sendDailyMessages(services: PushServices): Promise<void> {
   const today = getTaipeiDate(services.clock.now());
   if (!(await isCurrentEditionDate(services.pool, today))) return;
   await sendSummaries(services, today);
-  await sendDigests(services, today);
+  // An ingest run publishes prices first and company figures last; the digest covers both.
+  if (!(await isIngestRunning(services))) await sendDigests(services, today);
 }

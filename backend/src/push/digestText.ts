@@ -5,26 +5,29 @@ import { formatMonthDay, formatMonthName } from './textFormat';
 /** A lock screen shows about four lines. */
 const MAX_NAMED_STOCKS = 3;
 
+/** A change other than a verdict's move to or from null. */
+export type DigestChange = StockChange & { type: string; before?: string; after?: string };
+
 export interface ChangedStock {
   code: string;
   name: string;
   nameEn: string | null;
   /** The most important of the stock's changes on the day. */
-  change: StockChange;
+  change: DigestChange;
 }
 
-const CHINESE_VERDICT_CHANGES = {
-  cheap: '本益比轉為偏低',
-  fair: '本益比轉為居中',
-  expensive: '本益比轉為偏高',
-  buying: '外資投信轉為同買',
-  selling: '外資投信轉為同賣',
-  mixed: '外資投信轉為未同向',
-  strong: '財務健檢轉為穩健',
-  average: '財務健檢轉為普通',
-  weak: '財務健檢轉為偏弱',
+const CHINESE_TOPIC_NAMES = { valuation: '本益比', institutions: '外資投信', health: '財務健檢' };
+const CHINESE_VERDICT_NAMES = {
+  cheap: '偏低',
+  fair: '居中',
+  expensive: '偏高',
+  buying: '同買',
+  selling: '同賣',
+  mixed: '未同向',
+  strong: '穩健',
+  average: '普通',
+  weak: '偏弱',
 };
-const CHINESE_VERDICT_NAMES = { valuation: '本益比', institutions: '法人動向', health: '財務健檢' };
 const CHINESE_INVESTOR_NAMES = { foreign: '外資', trust: '投信', dealer: '自營商' };
 
 const ENGLISH_INVESTOR_NAMES = {
@@ -33,14 +36,12 @@ const ENGLISH_INVESTOR_NAMES = {
   dealer: 'dealers',
 };
 
-function describeChangeInChinese(change: StockChange): string {
+function describeChangeInChinese(change: DigestChange): string {
   switch (change.type) {
     case 'valuation':
     case 'institutions':
     case 'health':
-      return change.after
-        ? CHINESE_VERDICT_CHANGES[change.after]
-        : `${CHINESE_VERDICT_NAMES[change.type]}轉為不適用`;
+      return `${CHINESE_TOPIC_NAMES[change.type]}轉為${CHINESE_VERDICT_NAMES[change.after]}`;
     case 'health_check':
       return `有一項財務健檢轉為${change.isPassed ? '通過' : '未通過'}`;
     case 'revenue':
@@ -56,12 +57,12 @@ function describeChangeInChinese(change: StockChange): string {
   }
 }
 
-function describeChangeInEnglish(change: StockChange): string {
+function describeChangeInEnglish(change: DigestChange): string {
   switch (change.type) {
     case 'valuation':
     case 'institutions':
     case 'health':
-      return `${change.type} ${change.before ?? 'n/a'} → ${change.after ?? 'n/a'}`;
+      return `${change.type} ${change.before} → ${change.after}`;
     case 'health_check':
       return `a health check now ${change.isPassed ? 'passes' : 'fails'}`;
     case 'revenue':

@@ -1,4 +1,6 @@
 import { afterAll, beforeAll, beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
+import { runWithLock } from '../../src/ingest/advisoryLock';
+import { startRunRecord } from '../../src/ingest/runLog';
 import { publishEdition } from '../../src/publish/publishEdition';
 import { sendDailyMessages } from '../../src/push/dailyMessages';
 import { DAILY_PUSH_QUEUE, registerPushJobs } from '../../src/push/jobs';
@@ -88,6 +90,18 @@ describe('the watchlist digest', () => {
         data: { screen: 'watchlist', date: '2026-08-21' },
       },
     ]);
+  });
+
+  it('waits until the ingest run has ended', async () => {
+    const device = await server.signInDevice('mei', DIGEST_OPT_IN);
+    await device.watchStock('2330');
+    const scope = { fromDate: '2026-08-20', toDate: '2026-08-21' };
+    await startRunRecord(database.pool, 'ingest', scope, server.services.clock.now());
+
+    const messagesDuringRun = await runWithLock(database.pool, 'ingest', undefined, runPushJob);
+
+    expect(messagesDuringRun).toEqual([]);
+    await expect.poll(runPushJob, { timeout: 30_000 }).toHaveLength(1);
   });
 
   it('is not sent when no watched stock changed', async () => {

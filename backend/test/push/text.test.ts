@@ -1,6 +1,5 @@
-import type { StockChange } from '@sanwen/core';
 import { describe, expect, it } from 'vitest';
-import { composeDigestText } from '../../src/push/digestText';
+import { composeDigestText, type DigestChange } from '../../src/push/digestText';
 import { composeSummaryText } from '../../src/push/summaryText';
 
 const SUMMARY = {
@@ -10,7 +9,7 @@ const SUMMARY = {
   instTotals: { foreign: -12_340_000_000, trust: 0, dealer: 0, isEstimate: true },
 };
 
-function createChangedStock(change: StockChange) {
+function createChangedStock(change: DigestChange) {
   return { code: '2330', name: '台積電', nameEn: 'TSMC', change };
 }
 
@@ -36,7 +35,7 @@ describe('composeSummaryText', () => {
 });
 
 describe('composeDigestText', () => {
-  it.each<[StockChange, string, string]>([
+  it.each<[DigestChange, string, string]>([
     [
       { type: 'valuation', before: 'fair', after: 'cheap' },
       '本益比轉為偏低',

@@ -1,5 +1,5 @@
-import { type CalendarEvent, type IsoDate, isWeekday } from '@sanwen/core';
-import type { ReactElement } from 'react';
+import { type CalendarEvent, type CalendarEventType, type IsoDate, isWeekday } from '@sanwen/core';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
@@ -12,10 +12,33 @@ import { useCalendarText } from './useCalendarText';
 export const COUNTED_EVENT_TYPES = ['conference', 'ex_dividend'] as const;
 
 /** Seven columns leave no room for larger text; the day list repeats the counts at full scale. */
-const CELL_MAX_FONT_SCALE = 1.15;
+const CELL_MAX_FONT_SCALE = 1.1;
 
 export function SettlementMarker(): ReactElement {
   return <Column width={6} height={6} rotate="45deg" backgroundColor="$amber" />;
+}
+
+export function CountBadge({
+  type,
+  children,
+}: {
+  type: CalendarEventType;
+  children: ReactNode;
+}): ReactElement {
+  const { color, tint } = useTones()[EVENT_APPEARANCES[type].tone];
+  return (
+    <Column minWidth={16} paddingHorizontal={1.5} borderRadius={4} backgroundColor={tint}>
+      <Text
+        variant="caption"
+        fontWeight="700"
+        textAlign="center"
+        color={color}
+        maxFontSizeMultiplier={CELL_MAX_FONT_SCALE}
+      >
+        {children}
+      </Text>
+    </Column>
+  );
 }
 
 interface DayCellProps {
@@ -36,7 +59,6 @@ export function DayCell({
 }: DayCellProps): ReactElement {
   const { t } = useTranslation('calendar');
   const { getDayTitle, getDaySummary } = useCalendarText();
-  const tones = useTones();
   const counts = countDayEvents(events, date);
   const isOpen = isWeekday(date) && !counts.has('holiday');
   const idleFill = isOpen ? '$inset' : 'transparent';
@@ -55,32 +77,26 @@ export function DayCell({
       <Column
         flexGrow={1}
         minHeight={46}
-        paddingTop="$xs"
+        paddingTop={3}
         alignItems="center"
         borderRadius={6}
-        borderWidth={1}
+        borderWidth={1.5}
         borderColor={isSelected ? '$accent' : idleOutline}
-        backgroundColor={isSelected ? '$accentTint' : idleFill}
+        backgroundColor={isSelected ? '$page' : idleFill}
       >
         <Text fontWeight="700" tabular muted={!isOpen} maxFontSizeMultiplier={CELL_MAX_FONT_SCALE}>
           {Number(date.slice(8))}
         </Text>
-        <Row gap="$xs">
+        <Row gap={1}>
           {counts.has('holiday') ? (
             <Text variant="caption" muted maxFontSizeMultiplier={1}>
               {t('closed')}
             </Text>
           ) : (
             COUNTED_EVENT_TYPES.filter((type) => counts.has(type)).map((type) => (
-              <Text
-                key={type}
-                variant="caption"
-                fontWeight="700"
-                color={tones[EVENT_APPEARANCES[type].tone].color}
-                maxFontSizeMultiplier={CELL_MAX_FONT_SCALE}
-              >
+              <CountBadge key={type} type={type}>
                 {counts.get(type)}
-              </Text>
+              </CountBadge>
             ))
           )}
         </Row>

@@ -4,29 +4,24 @@ import { useTranslation } from 'react-i18next';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useFormat } from '@/hooks/useFormat';
-import { useTones } from '@/hooks/useTones';
 import { listMonthWeeks } from './calendarModel';
-import { COUNTED_EVENT_TYPES, DayCell, SettlementMarker } from './DayCell';
-import { EVENT_APPEARANCES } from './eventAppearances';
+import { CountBadge, COUNTED_EVENT_TYPES, DayCell, SettlementMarker } from './DayCell';
 
 function GridLegend(): ReactElement {
   const { t } = useTranslation('calendar');
-  const tones = useTones();
   return (
     <Row aria-hidden justifyContent="center" flexWrap="wrap" columnGap="$lg" paddingVertical="$sm">
       {COUNTED_EVENT_TYPES.map((type) => (
-        <Text
-          key={type}
-          variant="caption"
-          fontWeight="700"
-          color={tones[EVENT_APPEARANCES[type].tone].color}
-        >
-          {t(`filters.${type}`)}
-        </Text>
+        <Row key={type} gap={6}>
+          <CountBadge type={type}>#</CountBadge>
+          <Text variant="caption" muted>
+            {t(`filters.${type}`)}
+          </Text>
+        </Row>
       ))}
       <Row gap={6}>
         <SettlementMarker />
-        <Text variant="caption" fontWeight="700" color="$amber">
+        <Text variant="caption" muted>
           {t('filters.futures_settlement')}
         </Text>
       </Row>

@@ -9,17 +9,21 @@ import { Sparkline } from './Sparkline';
 
 /** A close from before the edition's day shows its status and date in place of its change. */
 export function RowQuote({ item }: { item: WatchlistItem }): ReactElement {
-  const { t } = useTranslation(['common', 'stock']);
+  const { t } = useTranslation(['watchlist', 'common']);
   const { formatDate, formatPercent, formatPrice } = useFormat();
   const isCurrent = item.closeDate === item.asOf;
-  const statusLabels = [
-    item.status === 'delisted' && t(`delisted.${item.market}`),
-    item.status === 'suspended' && t('stock:quote.suspended'),
-    item.closeDate ? formatDate(item.closeDate) : t('noData'),
-  ];
+
+  function getStatusText(): string {
+    if (!item.closeDate) return t('common:noData');
+    const date = formatDate(item.closeDate);
+    return item.status === 'delisted'
+      ? `${t(`common:delisted.${item.market}`)} · ${date}`
+      : t('row.lastPrice', { date });
+  }
+
   return (
     <>
-      {item.status === 'trading' && <Sparkline closes={item.sparkline} />}
+      {isCurrent && <Sparkline closes={item.sparkline} />}
       <Column minWidth={66} alignItems="flex-end">
         <Text variant="value" tabular>
           {formatPrice(item.close)}
@@ -30,7 +34,7 @@ export function RowQuote({ item }: { item: WatchlistItem }): ReactElement {
           </SignedText>
         ) : (
           <Text variant="caption" color="$amber">
-            {statusLabels.filter(Boolean).join(' · ')}
+            {getStatusText()}
           </Text>
         )}
       </Column>

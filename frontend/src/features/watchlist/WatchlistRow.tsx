@@ -16,6 +16,7 @@ import { useTones } from '@/hooks/useTones';
 import { openStock } from '@/utils/navigation';
 import { DragHandle } from './DragHandle';
 import { RowQuote } from './RowQuote';
+import { StockCaption } from './StockCaption';
 import { SwipeToRemove } from './SwipeToRemove';
 import { useWatchlistActions } from './useWatchlist';
 
@@ -45,9 +46,7 @@ function StockIdentity({ code, item }: Pick<WatchlistRowProps, 'code' | 'item'>)
       <Text variant="value" numberOfLines={1}>
         {stock?.name}
       </Text>
-      <Text testID="watchlist-code" variant="control" muted tabular>
-        {code}
-      </Text>
+      <StockCaption code={code} nameEn={stock?.nameEn} />
     </Column>
   );
 }

@@ -100,7 +100,8 @@ export function createWatchlistStore({
   /** A cached reply, or one that arrives between edits, may be older than `syncedCodes`. */
   function adoptReply(entry: ResourceEntry, previousEntry: ResourceEntry | undefined): void {
     const { syncedCodes, pendingEdits } = store.getState();
-    const isNewReply = entry.fetchedAt !== previousEntry?.fetchedAt;
+    // Only a reply from the server replaces `headers`.
+    const isNewReply = entry.headers !== previousEntry?.headers;
     if (syncedCodes === null || (isNewReply && pendingEdits.length === 0)) {
       void saveWatchlist({ syncedCodes: (entry.data as Watchlist).codes });
     }

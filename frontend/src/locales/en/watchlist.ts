@@ -22,6 +22,7 @@ export const watchlist = {
     moveDown: 'Move {{code}} down',
     remove: 'Remove {{code}}',
     moved: '{{code}} is now number {{position}}',
+    lastPrice: 'Last price {{date}}',
     pending: 'Figures arrive with the next update',
   },
   changes: {

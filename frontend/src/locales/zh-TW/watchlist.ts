@@ -23,6 +23,7 @@ export const watchlist: Translations<typeof english> = {
     moveDown: '將 {{code}} 下移',
     remove: '移除 {{code}}',
     moved: '{{code}} 已移到第 {{position}} 位',
+    lastPrice: '價格日期 {{date}}',
     pending: '下次更新後顯示資料',
   },
   changes: {

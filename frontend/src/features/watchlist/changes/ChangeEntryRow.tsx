@@ -4,8 +4,11 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useFormat } from '@/hooks/useFormat';
 import { openStock } from '@/utils/navigation';
+import { StockCaption } from '../StockCaption';
 import type { ChangeEntry } from './changeEntries';
 import { ChangeLine } from './ChangeLine';
+
+const PREVIEW_CHANGE_COUNT = 2;
 
 const ROW_LAYOUT = {
   gap: '$xxs',
@@ -16,27 +19,27 @@ const ROW_LAYOUT = {
 
 interface ChangeEntryRowProps {
   entry: ChangeEntry;
-  hasDate?: boolean;
+  /** Adds the date, and shows only the most important changes. */
+  isPreview?: boolean;
 }
 
-export function ChangeEntryRow({ entry, hasDate }: ChangeEntryRowProps): ReactElement {
+export function ChangeEntryRow({ entry, isPreview }: ChangeEntryRowProps): ReactElement {
   const { formatMonthDay } = useFormat();
+  const changes = isPreview ? entry.changes.slice(0, PREVIEW_CHANGE_COUNT) : entry.changes;
   return (
     <Touchable testID="change-entry" layout={ROW_LAYOUT} onPress={() => openStock(entry.code)}>
       <Row gap="$sm">
         <Text fontWeight="700" numberOfLines={1} flexShrink={1}>
           {entry.name}
         </Text>
-        <Text variant="small" muted tabular flexGrow={1}>
-          {entry.code}
-        </Text>
-        {hasDate && (
-          <Text variant="small" muted>
+        <StockCaption code={entry.code} nameEn={entry.nameEn} />
+        {isPreview && (
+          <Text variant="small" muted marginLeft="auto">
             {formatMonthDay(entry.date)}
           </Text>
         )}
       </Row>
-      {entry.changes.map((change, index) => (
+      {changes.map((change, index) => (
         <ChangeLine key={index} change={change} />
       ))}
     </Touchable>

@@ -27,7 +27,7 @@ export function ChangesCard({ watchlist }: { watchlist: Watchlist }): ReactEleme
     >
       <Column marginBottom={-SPACE.sm}>
         {entries.slice(0, PREVIEW_ENTRY_COUNT).map((entry) => (
-          <ChangeEntryRow key={`${entry.date} ${entry.code}`} entry={entry} hasDate />
+          <ChangeEntryRow key={`${entry.date} ${entry.code}`} entry={entry} isPreview />
         ))}
       </Column>
     </Card>

@@ -3,6 +3,7 @@ import { ascending, descending, sort } from 'd3-array';
 
 export interface ChangeEntry extends StockDayChanges {
   name: string;
+  nameEn: string | null;
 }
 
 /** Lower is more important. */
@@ -15,10 +16,12 @@ export function listChangeEntries(
   { items, recentChanges }: Pick<Watchlist, 'items' | 'recentChanges'>,
   watchedCodes: string[],
 ): ChangeEntry[] {
-  const namesByCode = new Map(items.map((item) => [item.code, item.name]));
-  const entries = recentChanges
-    .filter((entry) => watchedCodes.includes(entry.code))
-    .map((entry) => ({ ...entry, name: namesByCode.get(entry.code) ?? '' }));
+  const watchedItems = items.filter((item) => watchedCodes.includes(item.code));
+  const entries = watchedItems.flatMap(({ code, name, nameEn }) =>
+    recentChanges
+      .filter((entry) => entry.code === code)
+      .map((entry) => ({ ...entry, name, nameEn })),
+  );
   return sort(
     entries,
     (left, right) =>
