@@ -108,6 +108,20 @@ test.describe('signed in', () => {
     await expect.poll(server.getCodes).toEqual(['2317']);
   });
 
+  test('a swipe with a pointer does not also open the stock', async ({ page }) => {
+    await server.addStocks(['2330', '2317']);
+    await page.goto('/watchlist');
+    await getRow(page, '2330').hover();
+    const box = (await getRow(page, '2330').boundingBox())!;
+
+    await page.mouse.down();
+    await page.mouse.move(box.x, box.y + box.height / 2, { steps: GESTURE_STEP_COUNT });
+    await page.mouse.up();
+
+    await expectRows(page, ['2317']);
+    await expect(page).toHaveURL('/watchlist');
+  });
+
   test('undo restores a removed stock at its position', async ({ page }) => {
     await server.addStocks(['2330', '2317', '0050']);
     await page.goto('/watchlist');

@@ -1,28 +1,22 @@
-import { requireNativeModule } from 'expo';
 import { Platform } from 'react-native';
-import { expoCalendar } from '@/device/expoCalendar';
-import type { DeviceCalendarEvent } from '@/features/calendar/deviceCalendar';
+import type { DeviceCalendar, DeviceCalendarEvent } from '@/features/calendar/deviceCalendar';
 
+// The presets claim to be Expo Go, where expo-calendar replaces itself with a stub.
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
+
+const nativeModule = {
+  ExpoCalendar: jest.fn(),
+  ExpoCalendarEvent: jest.fn(),
+  ExpoCalendarAttendee: jest.fn(),
+  ExpoCalendarReminder: jest.fn(),
+  requestCalendarPermissions: jest.fn(),
+  getCalendars: jest.fn(),
+  getDefaultCalendarSync: jest.fn(),
+};
 // Only the native module is replaced, so the adapter runs against expo-calendar's own JavaScript.
-jest.mock('expo-modules-core', () => {
-  const modulesCore = jest.requireActual('expo-modules-core');
-  const calendarModule = {
-    ExpoCalendar: jest.fn(),
-    ExpoCalendarEvent: jest.fn(),
-    ExpoCalendarAttendee: jest.fn(),
-    ExpoCalendarReminder: jest.fn(),
-    requestCalendarPermissions: jest.fn(),
-    getCalendars: jest.fn(),
-    getDefaultCalendarSync: jest.fn(),
-  };
-  return {
-    ...modulesCore,
-    requireNativeModule: (name: string) =>
-      name === 'CalendarNext' ? calendarModule : modulesCore.requireNativeModule(name),
-  };
-});
+jest.spyOn(require('expo-modules-core'), 'requireNativeModule').mockReturnValue(nativeModule);
+const expoCalendar: DeviceCalendar = require('@/device/expoCalendar').expoCalendar;
 
-const nativeModule = requireNativeModule('CalendarNext');
 const createEvent = jest.fn(async () => ({}));
 
 const PERSONAL_CALENDAR = { id: 'personal', allowsModifications: true, isPrimary: true };

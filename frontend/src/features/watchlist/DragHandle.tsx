@@ -16,7 +16,7 @@ const HANDLE_STYLE = {
 } as const;
 
 /** Hidden from screen readers, which use the row's accessibility actions instead. */
-export function DragHandle(): ReactElement {
+export function DragHandle({ canStartDrag }: { canStartDrag(): boolean }): ReactElement {
   const startDrag = useReorderableDrag();
   return (
     <Pressable
@@ -24,7 +24,9 @@ export function DragHandle(): ReactElement {
       aria-hidden
       tabIndex={-1}
       style={HANDLE_STYLE}
-      onPressIn={startDrag}
+      onPressIn={() => {
+        if (canStartDrag()) startDrag();
+      }}
     >
       <Icon name="drag" size={18} />
     </Pressable>

@@ -10,10 +10,15 @@ const REMOVE_THRESHOLD = 96;
 
 interface SwipeToRemoveProps {
   onRemove(): void;
+  onSwipingChange(isSwiping: boolean): void;
   children: ReactNode;
 }
 
-export function SwipeToRemove({ onRemove, children }: SwipeToRemoveProps): ReactElement {
+export function SwipeToRemove({
+  onRemove,
+  onSwipingChange,
+  children,
+}: SwipeToRemoveProps): ReactElement {
   const { t } = useTranslation('watchlist');
   const background = (
     <Row
@@ -35,6 +40,8 @@ export function SwipeToRemove({ onRemove, children }: SwipeToRemoveProps): React
       containerStyle={{ borderRadius: RADII.tile }}
       rightThreshold={REMOVE_THRESHOLD}
       renderRightActions={() => background}
+      onSwipeableOpenStartDrag={() => onSwipingChange(true)}
+      onSwipeableClose={() => onSwipingChange(false)}
       onSwipeableOpen={onRemove}
     >
       {children}

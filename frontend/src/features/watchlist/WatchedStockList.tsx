@@ -1,19 +1,15 @@
 import { MAX_WATCHLIST_SIZE, WATCHLIST_SPARKLINE_BARS, type WatchlistItem } from '@sanwen/core';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
 import { Button } from '@/components/Button';
-import { useGutter } from '@/components/screen/useGutter';
 import { useScrollProps } from '@/components/screen/useScrollProps';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
-import { SPACE, TOUCH_SIZE } from '@/constants/tokens';
+import { SPACE } from '@/constants/tokens';
+import { useDragGesture } from './useDragGesture';
 import { useWatchlistActions } from './useWatchlist';
 import { WatchlistRow } from './WatchlistRow';
-
-/** Below Android's touch slop, so that a drag activates before pull-to-refresh can. */
-const DRAG_ACTIVATION_DISTANCE = 4;
 
 interface WatchedStockListProps {
   codes: string[];
@@ -32,11 +28,7 @@ export function WatchedStockList({
   const { moveStock } = useWatchlistActions();
   const [isEditing, setIsEditing] = useState(false);
   const scrollProps = useScrollProps(onRefresh, 0);
-  const gutter = useGutter();
-  // Limited to the column of handles, so that scrolling, swiping and refreshing work elsewhere.
-  const dragGesture = Gesture.Pan()
-    .hitSlop({ right: 0, width: gutter + TOUCH_SIZE })
-    .activeOffsetY([-DRAG_ACTIVATION_DISTANCE, DRAG_ACTIVATION_DISTANCE]);
+  const { panGesture, canStartDrag } = useDragGesture();
 
   return (
     <ReorderableList
@@ -45,7 +37,7 @@ export function WatchedStockList({
       keyExtractor={(code) => code}
       initialNumToRender={7}
       windowSize={5}
-      panGesture={dragGesture}
+      panGesture={panGesture}
       onReorder={({ from, to }) => moveStock(from, to)}
       ListHeaderComponent={
         <>
@@ -73,6 +65,7 @@ export function WatchedStockList({
           index={index}
           isLast={index === codes.length - 1}
           isEditing={isEditing}
+          canStartDrag={canStartDrag}
         />
       )}
     />

@@ -1,5 +1,5 @@
 import { searchEndpoints, type WatchlistItem } from '@sanwen/core';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { IconButton } from '@/components/IconButton';
@@ -36,6 +36,7 @@ interface WatchlistRowProps {
   isLast: boolean;
   /** Shows the move and remove buttons in place of the figures. */
   isEditing: boolean;
+  canStartDrag(): boolean;
 }
 
 function StockIdentity({ code, item }: Pick<WatchlistRowProps, 'code' | 'item'>): ReactElement {
@@ -57,10 +58,12 @@ export function WatchlistRow({
   index,
   isLast,
   isEditing,
+  canStartDrag,
 }: WatchlistRowProps): ReactElement {
   const { t } = useTranslation('watchlist');
   const tones = useTones();
   const { moveStock, removeStock } = useWatchlistActions();
+  const [isSwiping, setIsSwiping] = useState(false);
   const changePct = item && item.closeDate === item.asOf ? item.changePct : null;
 
   function moveRow(toIndex: number): void {
@@ -100,7 +103,8 @@ export function WatchlistRow({
     </Row>
   ) : (
     <Touchable
-      onPress={() => openStock(code)}
+      // Releasing a swipe must not open the stock, which can cost a view.
+      onPress={isSwiping ? undefined : () => openStock(code)}
       accessibilityActions={actions
         .filter((action) => !action.isDisabled)
         .map(({ name, label }) => ({ name, label }))}
@@ -127,7 +131,7 @@ export function WatchlistRow({
 
   return (
     <Column testID={`watchlist-row-${code}`} paddingBottom="$sm">
-      <SwipeToRemove onRemove={() => removeStock(code)}>
+      <SwipeToRemove onSwipingChange={setIsSwiping} onRemove={() => removeStock(code)}>
         <Column
           backgroundColor="$card"
           borderColor="$outline"
@@ -143,7 +147,7 @@ export function WatchlistRow({
             width={3}
             backgroundColor={changePct ? tones[getDirectionTone(changePct)].color : '$dim'}
           />
-          <DragHandle />
+          <DragHandle canStartDrag={canStartDrag} />
         </Column>
       </SwipeToRemove>
     </Column>
