@@ -3,15 +3,15 @@ import { setImmediate } from 'node:timers/promises';
 import { promisify } from 'node:util';
 import zlib from 'node:zlib';
 import {
-  buildPeersSection,
   buildPeerGroup,
-  type PeerSource,
-  type TechnicalFields,
-  type PaidStockFields,
-  type PriceMark,
+  buildPeersSection,
   type IsoDate,
+  type PaidStockFields,
+  type PeerSource,
+  type PriceMark,
   type StockHeader,
   type StockSnapshot,
+  type TechnicalFields,
 } from '@sanwen/core';
 import type { Queryable } from '../database/pool';
 
@@ -47,14 +47,9 @@ export async function writeStockPages(
   editionId: number,
   snapshots: AsyncIterable<StockSnapshot>,
 ): Promise<void> {
-  const pages: AsyncIterable<CompressedPage> = Readable.from(buildPages(snapshots)).map(
-    compressPage,
-    {
-      concurrency: COMPRESSION_CONCURRENCY,
-    },
-  );
+  const pages = Readable.from(buildPages(snapshots));
   const batch: CompressedPage[] = [];
-  for await (const page of pages) {
+  for await (const page of pages.map(compressPage, { concurrency: COMPRESSION_CONCURRENCY })) {
     batch.push(page);
     if (batch.length === INSERT_BATCH_SIZE) await insertPages(database, editionId, batch.splice(0));
   }

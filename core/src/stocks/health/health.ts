@@ -36,6 +36,7 @@ function getHealthCaveat({ security, statements }: StockHistory): StockHeader['h
   const reportsGrossProfit = latest !== undefined && latest.grossProfitYtd !== null;
   if (security.industry?.startsWith(FINANCIAL_INDUSTRY_PREFIX) && !reportsGrossProfit)
     return 'financial';
+  // Without any statement, "weak" would describe the gap in history and not the company.
   return security.market === 'emerging' || latest === undefined ? 'limited_data' : null;
 }
 

@@ -13,7 +13,7 @@ export type AmountField = Exclude<
 >;
 type YearToDateField = Extract<AmountField, `${string}Ytd`>;
 
-export function toQuarterIndex(period: string): QuarterIndex {
+function toQuarterIndex(period: string): QuarterIndex {
   return Number(period.slice(0, 4)) * 4 + Number(period.slice(5)) - 1;
 }
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const SECTION_ABSENCE_REASONS = [
+const SECTION_ABSENCE_REASONS = [
   /** An ETF, ETN or REIT has no company figures. */
   'fund',
   /** The company's figures belong to its common stock. */

@@ -85,7 +85,7 @@ export const institutionsSectionSchema = availableSectionSchema.extend({
 });
 export type InstitutionsSection = z.infer<typeof institutionsSectionSchema>;
 
-export const HEALTH_INPUT_NAMES = [
+const HEALTH_INPUT_NAMES = [
   'ttmNetIncome',
   'totalEquity',
   'quarterOperatingCashFlow',
