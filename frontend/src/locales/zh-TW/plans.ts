@@ -42,7 +42,7 @@ export const plans: Translations<typeof english> = {
     cancelled: '已取消購買，沒有扣款。',
     pending: '這筆購買正在等待核准。',
     failed: '購買失敗。請到商店確認付款方式後再試一次。',
-    unconfirmed: '這筆購買尚未完成確認，我們會持續重試。',
+    unconfirmed: '購買尚未確認，將自動重試。',
     restored: '已恢復你的訂閱。',
     nothingToRestore: '這個商店帳號沒有可恢復的訂閱。',
     storeUnreachable: '無法連上商店，請再試一次。',
