@@ -1,4 +1,9 @@
-import { NEW_STREAK_DAYS, type PushLanguage, type StockChange } from '@sanwen/core';
+import {
+  NEW_STREAK_DAYS,
+  type PushLanguage,
+  STOCK_CHANGE_TYPES,
+  type StockChange,
+} from '@sanwen/core';
 import type { PushText } from './pushSender';
 import { formatMonthDay, formatMonthName } from './textFormat';
 
@@ -92,8 +97,10 @@ function composeEnglishDigest(namedStocks: ChangedStock[], stockCount: number): 
   return { title: `${stockCount} of your stocks changed today`, body: lines.join('\n') };
 }
 
-/** `stocks` are a user's changed stocks, in watchlist order. */
+/** `stocks` are a user's changed stocks, in watchlist order. The most important changes are named. */
 export function composeDigestText(stocks: ChangedStock[], language: PushLanguage): PushText {
   const composeDigest = language === 'en' ? composeEnglishDigest : composeChineseDigest;
-  return composeDigest(stocks.slice(0, MAX_NAMED_STOCKS), stocks.length);
+  const getRank = (stock: ChangedStock): number => STOCK_CHANGE_TYPES.indexOf(stock.change.type);
+  const rankedStocks = stocks.toSorted((left, right) => getRank(left) - getRank(right));
+  return composeDigest(rankedStocks.slice(0, MAX_NAMED_STOCKS), stocks.length);
 }

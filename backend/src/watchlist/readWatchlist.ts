@@ -2,7 +2,10 @@ import { CHANGE_WINDOW_DAYS, type Watchlist } from '@sanwen/core';
 import type { Queryable } from '../database/pool';
 import { ApiError } from '../http/apiError';
 
-/** Uses one statement, so that a publication in between cannot mix two editions. */
+/**
+ * Uses one statement, so that a publication in between cannot mix two editions. `current_edition` is
+ * read by a subquery: in a join the planner expects thousands of rows, and JIT-compiles the plan.
+ */
 export async function readWatchlist(database: Queryable, userId: string): Promise<Watchlist> {
   const result = await database.query<Watchlist>({
     name: 'read-watchlist',
@@ -16,7 +19,7 @@ export async function readWatchlist(database: Queryable, userId: string): Promis
              (SELECT coalesce(json_agg(stock_changes ORDER BY date DESC, position), '[]')
               FROM watched JOIN stock_changes USING (code)
               WHERE date <= as_of AND date > as_of - $2::integer) AS "recentChanges"
-           FROM current_edition JOIN editions ON editions.id = current_edition.edition_id`,
+           FROM editions WHERE id = (SELECT edition_id FROM current_edition)`,
     values: [userId, CHANGE_WINDOW_DAYS],
   });
   const [watchlist] = result.rows;

@@ -83,6 +83,15 @@ describe('composeDigestText', () => {
     expect(composeDigestText(stocks, 'en').body).toBe(`TSMC: ${expectedEnglish}`);
   });
 
+  it('names a verdict before a lesser change', () => {
+    const stocks = [
+      createChangedStock({ type: 'conference', eventDate: '2026-08-24', time: null }),
+      createChangedStock({ type: 'health', before: 'weak', after: 'average' }),
+    ];
+
+    expect(composeDigestText(stocks, 'en').body).toMatch(/^TSMC: health/);
+  });
+
   it('names three stocks and counts the rest', () => {
     const stock = createChangedStock({ type: 'health', before: 'weak', after: 'average' });
 
