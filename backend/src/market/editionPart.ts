@@ -1,8 +1,7 @@
 import {
   buildDailySummary,
   buildMarketToday,
-  computeBreadth,
-  computeInstitutionTotals,
+  computeBoardFigures,
   getCalendarPreviewRange,
   getIndexQuote,
   listNewStreaks,
@@ -33,8 +32,7 @@ export function createMarketPart(context: EditionContext): EditionPart {
 
       const figures = {
         index: getIndexQuote(indexDays, market),
-        breadth: computeBreadth(stocks, exchangeTotals),
-        instTotals: computeInstitutionTotals(stocks, exchangeTotals),
+        ...computeBoardFigures(stocks, exchangeTotals),
       };
       const newStreaks = listNewStreaks(stocks);
       const summary = buildDailySummary(stamp, figures, stocks, newStreaks);
@@ -42,7 +40,7 @@ export function createMarketPart(context: EditionContext): EditionPart {
 
       await writeSummary(client, summary, { ...stamp, ...newStreaks });
       await writeDocument(client, editionId, MARKET_TODAY_KEY, today);
-      for (const { key, value } of generateListDocuments(stocks, stamp)) {
+      for (const { key, value } of generateListDocuments(stocks, context)) {
         await writeDocument(client, editionId, key, value);
       }
     },

@@ -3,7 +3,6 @@ import {
   buildIndustryFlows,
   buildProListPages,
   buildRanking,
-  type EditionStamp,
   ETF_FILTERS,
   type IndustryFlowsReply,
   type IndustryStocksReply,
@@ -18,6 +17,7 @@ import {
   RANKING_TYPES,
   type RankingReply,
 } from '@sanwen/core';
+import type { EditionContext } from '../publish/editionPart';
 import {
   getIndustryFlowsKey,
   getIndustryStocksKey,
@@ -61,7 +61,7 @@ function* generateFlows(stocks: MarketStock[], fields: SharedFields): Iterable<L
 
 export function* generateListDocuments(
   stocks: MarketStock[],
-  stamp: EditionStamp,
+  { stamp, editionId }: EditionContext,
 ): Iterable<ListDocument> {
   for (const window of MARKET_WINDOWS) {
     const unreportedBoards = listUnreportedBoards(stocks, window);
@@ -72,6 +72,6 @@ export function* generateListDocuments(
     }
   }
   for (const page of PRO_LISTS.flatMap((list) => buildProListPages(stocks, list))) {
-    yield { key: getProListKey(page.list, page.page), value: { ...stamp, ...page } };
+    yield { key: getProListKey(page.list, page.page), value: { ...stamp, editionId, ...page } };
   }
 }

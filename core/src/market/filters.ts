@@ -1,6 +1,9 @@
 import { z } from 'zod';
 import { INVESTORS } from '../stocks/thresholds';
 
+export const MAIN_BOARDS = ['TWSE', 'TPEx'] as const;
+export type MainBoard = (typeof MAIN_BOARDS)[number];
+
 /** `all` is the sum of the three institutional investors. */
 export const INVESTOR_FILTERS = [...INVESTORS, 'all'] as const;
 export type InvestorFilter = (typeof INVESTOR_FILTERS)[number];
@@ -8,6 +11,9 @@ export type InvestorFilter = (typeof INVESTOR_FILTERS)[number];
 /** Lengths in market trading days, ending on `asOf`. */
 export const MARKET_WINDOWS = [1, 5, 20] as const;
 export type MarketWindow = (typeof MARKET_WINDOWS)[number];
+
+export const INDEX_RANGES = ['1M', '6M', '1Y'] as const;
+export type IndexRange = (typeof INDEX_RANGES)[number];
 
 export const RANKING_TYPES = ['net_buy', 'net_sell', 'buy_streak', 'sell_streak'] as const;
 export type RankingType = (typeof RANKING_TYPES)[number];

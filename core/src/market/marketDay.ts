@@ -1,24 +1,16 @@
 import { sum } from 'd3-array';
-import type { IndexDay, Market, MarketTotals } from '../history';
+import type { IndexDay, MarketTotals } from '../history';
 import { toEpochDay } from '../stocks/epochDays';
+import { mapInvestors } from '../stocks/institutions/dailyFlows';
 import type { MarketContext } from '../stocks/marketContext';
 import { computeChangePct, toFigure } from '../stocks/numbers';
-import type { MarketWindow } from './filters';
+import { MAIN_BOARDS, type MainBoard, type MarketWindow } from './filters';
 import type { MarketStock } from './marketStock';
-import type { IndexQuote, InstitutionTotals, MarketBreadth } from './replies';
-
-const MAIN_BOARDS = ['TWSE', 'TPEx'] as const;
+import type { IndexQuote, InstitutionTotals, MarketBreadth, MarketDayFigures } from './replies';
 
 interface Board {
   stocks: MarketStock[];
   exchangeTotals: MarketTotals | undefined;
-}
-
-function splitByBoard(stocks: MarketStock[], exchangeTotals: MarketTotals[]): Board[] {
-  return MAIN_BOARDS.map((market) => ({
-    stocks: stocks.filter((stock) => stock.market === market),
-    exchangeTotals: exchangeTotals.find((totals) => totals.market === market),
-  })).filter((board) => board.stocks.length > 0);
 }
 
 function getBoardBreadth({ stocks, exchangeTotals }: Board): MarketBreadth {
@@ -33,19 +25,6 @@ function getBoardBreadth({ stocks, exchangeTotals }: Board): MarketBreadth {
     advancers: changes.filter((change) => change > 0).length,
     decliners: changes.filter((change) => change < 0).length,
     unchanged: changes.filter((change) => change === 0).length,
-  };
-}
-
-/** Sums both boards. A board without its exchange's counts is counted from its common stocks. */
-export function computeBreadth(
-  stocks: MarketStock[],
-  exchangeTotals: MarketTotals[],
-): MarketBreadth {
-  const boards = splitByBoard(stocks, exchangeTotals).map(getBoardBreadth);
-  return {
-    advancers: sum(boards, (board) => board.advancers),
-    decliners: sum(boards, (board) => board.decliners),
-    unchanged: sum(boards, (board) => board.unchanged),
   };
 }
 
@@ -67,18 +46,42 @@ function getBoardInstitutionTotals({ stocks, exchangeTotals }: Board): Instituti
   };
 }
 
-/** Sums both boards. Null when a board has neither its exchange's totals nor a stock report. */
-export function computeInstitutionTotals(
-  stocks: MarketStock[],
-  exchangeTotals: MarketTotals[],
-): InstitutionTotals | null {
-  const boards = splitByBoard(stocks, exchangeTotals).map(getBoardInstitutionTotals);
+function sumInstitutionTotals(boards: (InstitutionTotals | null)[]): InstitutionTotals | null {
   if (boards.length === 0 || !boards.every((board) => board !== null)) return null;
   return {
-    foreign: sum(boards, (board) => board.foreign),
-    trust: sum(boards, (board) => board.trust),
-    dealer: sum(boards, (board) => board.dealer),
+    ...mapInvestors((investor) => sum(boards, (board) => board[investor])),
     isEstimate: boards.some((board) => board.isEstimate),
+  };
+}
+
+/**
+ * Takes each board's figures from its exchange where history has them, and otherwise derives them
+ * from its stocks. `instTotals` is null when a board has neither totals nor a stock report.
+ */
+export function computeBoardFigures(
+  stocks: MarketStock[],
+  exchangeTotals: MarketTotals[],
+): Omit<MarketDayFigures, 'index'> {
+  const getBoard = (market: MainBoard): Board => ({
+    stocks: stocks.filter((stock) => stock.market === market),
+    exchangeTotals: exchangeTotals.find((totals) => totals.market === market),
+  });
+  const twse = getBoard('TWSE');
+  const tpex = getBoard('TPEx');
+  const breadthByBoard = { TWSE: getBoardBreadth(twse), TPEx: getBoardBreadth(tpex) };
+  const boardsWithStocks = [twse, tpex].filter((board) => board.stocks.length > 0);
+  return {
+    breadth: {
+      advancers: breadthByBoard.TWSE.advancers + breadthByBoard.TPEx.advancers,
+      decliners: breadthByBoard.TWSE.decliners + breadthByBoard.TPEx.decliners,
+      unchanged: breadthByBoard.TWSE.unchanged + breadthByBoard.TPEx.unchanged,
+    },
+    breadthByBoard,
+    instTotals: sumInstitutionTotals(boardsWithStocks.map(getBoardInstitutionTotals)),
+    instTotalsByBoard: {
+      TWSE: getBoardInstitutionTotals(twse),
+      TPEx: getBoardInstitutionTotals(tpex),
+    },
   };
 }
 
@@ -100,7 +103,7 @@ export function getIndexQuote(
 }
 
 /** Lists the boards whose stocks have no total for `window`, because a report is missing. */
-export function listUnreportedBoards(stocks: MarketStock[], window: MarketWindow): Market[] {
+export function listUnreportedBoards(stocks: MarketStock[], window: MarketWindow): MainBoard[] {
   return MAIN_BOARDS.filter((board) =>
     stocks.some(
       ({ market, kind, activity }) =>

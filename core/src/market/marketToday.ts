@@ -3,13 +3,11 @@ import { CALENDAR_EVENT_TYPES, type CalendarEvent, isEventOnDate } from '../cale
 import { addDays, type IsoDate } from '../dates';
 import type { IndexDay } from '../history';
 import { rankingFiltersSchema, type RankingType } from './filters';
+import { buildIndexSeries } from './indexSeries';
 import type { MarketStock } from './marketStock';
 import { sortRowsDescending } from './ordering';
 import { buildRanking } from './rankings';
 import type { CalendarPreview, DailySummary, MarketToday, RankingRow } from './replies';
-
-/** A year of calendar days, plus enough to find the close before the longest market closure. */
-export const INDEX_SERIES_DAYS = 380;
 
 const PREVIEW_ROW_COUNT = 3;
 const SUGGESTED_STOCK_COUNT = 6;
@@ -55,10 +53,7 @@ export function buildMarketToday(
     .map(({ quote, marketCap }) => ({ code: quote.code, quote, marketCap }));
   return {
     ...figures,
-    indexSeries: {
-      dates: indexDays.map((day) => day.date),
-      closes: indexDays.map((day) => day.close),
-    },
+    indexSeries: buildIndexSeries(indexDays),
     topNetBuys: buildRankingPreview('net_buy'),
     topNetSells: buildRankingPreview('net_sell'),
     largestStocks: sortRowsDescending(companies, (company) => company.marketCap)

@@ -39,7 +39,7 @@ const PRO_LIST_RULES: Record<ProList, ProListRule> = {
 export function buildProListPages(
   stocks: MarketStock[],
   list: ProList,
-): Omit<ProListPage, 'asOf' | 'isSample'>[] {
+): Omit<ProListPage, 'asOf' | 'isSample' | 'editionId'>[] {
   const { getValues, sortKeys } = PRO_LIST_RULES[list];
   const candidates = stocks.flatMap((stock) => {
     const values = getValues(stock);

@@ -3,11 +3,12 @@ import { z } from 'zod';
 import { editionStampSchema } from '../api/commonSchemas';
 import { CALENDAR_EVENT_TYPES, calendarEventSchema } from '../calendar/events';
 import { isoDateSchema } from '../dates';
-import { MARKETS } from '../history';
 import { INVESTORS } from '../stocks/thresholds';
 import {
   ETF_FILTERS,
+  INDEX_RANGES,
   INVESTOR_FILTERS,
+  MAIN_BOARDS,
   MARKET_WINDOWS,
   PRO_LISTS,
   RANKING_METRICS,
@@ -18,7 +19,7 @@ const flowFilterFields = {
   investor: z.enum(INVESTOR_FILTERS),
   window: z.literal(MARKET_WINDOWS),
   /** Boards whose stocks are left out, because the window lacks an institutional report. */
-  unreportedBoards: z.array(z.enum(MARKETS)),
+  unreportedBoards: z.array(z.enum(MAIN_BOARDS)),
 };
 
 const stockQuoteSchema = z.object({
@@ -66,6 +67,8 @@ const proListRowSchema = stockQuoteSchema.extend({
 export type ProListRow = z.infer<typeof proListRowSchema>;
 
 export const proListPageSchema = editionStampSchema.extend({
+  /** Pages belong together only when this matches: one day may be published more than once. */
+  editionId: z.number(),
   list: z.enum(PRO_LISTS),
   page: z.number(),
   pageCount: z.number(),
@@ -136,11 +139,13 @@ const institutionTotalsSchema = z.object({
 });
 export type InstitutionTotals = z.infer<typeof institutionTotalsSchema>;
 
-/** TWSE and TPEx together. A figure that history cannot supply is null. */
+/** `breadth` and `instTotals` sum both boards. A figure that history cannot supply is null. */
 const marketDaySchema = z.object({
   index: indexQuoteSchema.nullable(),
   breadth: breadthSchema,
+  breadthByBoard: z.record(z.enum(MAIN_BOARDS), breadthSchema),
   instTotals: institutionTotalsSchema.nullable(),
+  instTotalsByBoard: z.record(z.enum(MAIN_BOARDS), institutionTotalsSchema.nullable()),
 });
 export type MarketDayFigures = z.infer<typeof marketDaySchema>;
 
@@ -189,6 +194,18 @@ export type NewStreaks = z.infer<typeof newStreaksSchema>;
 export const newStreaksReplySchema = editionStampSchema.extend(newStreaksSchema.shape);
 export type NewStreaksReply = z.infer<typeof newStreaksReplySchema>;
 
+/** The last year of index closes, oldest first. */
+const indexSeriesSchema = z.object({
+  dates: z.array(isoDateSchema),
+  closes: z.array(z.number()),
+  /** `changePct` is null when history is shorter than the range. */
+  ranges: z.record(
+    z.enum(INDEX_RANGES),
+    z.object({ startIndex: z.number(), changePct: z.number().nullable() }),
+  ),
+});
+export type IndexSeries = z.infer<typeof indexSeriesSchema>;
+
 const calendarPreviewSchema = z.object({
   /** The seven days after `asOf`. */
   days: z.array(
@@ -204,8 +221,7 @@ export type CalendarPreview = z.infer<typeof calendarPreviewSchema>;
 
 export const marketTodaySchema = editionStampSchema.extend({
   ...marketDaySchema.shape,
-  /** The last year of index closes, oldest first. */
-  indexSeries: z.object({ dates: z.array(isoDateSchema), closes: z.array(z.number()) }),
+  indexSeries: indexSeriesSchema,
   /** The first rows of the default net buy and net sell rankings. */
   topNetBuys: z.array(rankingRowSchema),
   topNetSells: z.array(rankingRowSchema),

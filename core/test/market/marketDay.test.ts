@@ -1,7 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import {
-  computeBreadth,
-  computeInstitutionTotals,
+  computeBoardFigures,
   getIndexQuote,
   listUnreportedBoards,
   type MarketTotals,
@@ -32,21 +31,32 @@ const TWSE_TOTALS: MarketTotals = {
 
 describe('breadth', () => {
   it('counts the common stocks that traded', () => {
-    expect(computeBreadth(STOCKS, [])).toEqual({ advancers: 1, decliners: 1, unchanged: 1 });
+    expect(computeBoardFigures(STOCKS, []).breadth).toEqual({
+      advancers: 1,
+      decliners: 1,
+      unchanged: 1,
+    });
   });
 
   it("prefers an exchange's own counts, board by board", () => {
-    expect(computeBreadth(STOCKS, [TWSE_TOTALS])).toEqual({
+    expect(computeBoardFigures(STOCKS, [TWSE_TOTALS]).breadth).toEqual({
       advancers: 764,
       decliners: 151,
       unchanged: 50,
+    });
+  });
+
+  it("keeps each board's counts", () => {
+    expect(computeBoardFigures(STOCKS, [TWSE_TOTALS]).breadthByBoard).toEqual({
+      TWSE: { advancers: 764, decliners: 150, unchanged: 50 },
+      TPEx: { advancers: 0, decliners: 1, unchanged: 0 },
     });
   });
 });
 
 describe('institutional totals', () => {
   it('estimates from every security, ETFs included', () => {
-    expect(computeInstitutionTotals(STOCKS, [])).toEqual({
+    expect(computeBoardFigures(STOCKS, []).instTotals).toEqual({
       foreign: 95_000,
       trust: -20_000,
       dealer: 30_000,
@@ -56,7 +66,7 @@ describe('institutional totals', () => {
 
   it('is exact when both exchanges give totals', () => {
     const totals = [TWSE_TOTALS, { ...TWSE_TOTALS, market: 'TPEx' as const }];
-    expect(computeInstitutionTotals(STOCKS, totals)).toEqual({
+    expect(computeBoardFigures(STOCKS, totals).instTotals).toEqual({
       foreign: 14_000_000,
       trust: 4_000_000,
       dealer: -2_000_000,
@@ -65,14 +75,14 @@ describe('institutional totals', () => {
   });
 
   it('stays an estimate when one board is derived', () => {
-    expect(computeInstitutionTotals(STOCKS, [TWSE_TOTALS])).toMatchObject({
+    expect(computeBoardFigures(STOCKS, [TWSE_TOTALS]).instTotals).toMatchObject({
       foreign: 6_995_000,
       isEstimate: true,
     });
   });
 
   it('is null when a board has no report at all', () => {
-    expect(computeInstitutionTotals([STOCKS[0]!, UNREPORTED_TPEX_STOCK], [])).toBeNull();
+    expect(computeBoardFigures([STOCKS[0]!, UNREPORTED_TPEX_STOCK], []).instTotals).toBeNull();
   });
 
   it('names the board whose report is missing', () => {

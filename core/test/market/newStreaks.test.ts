@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { buildDailySummary, listNewStreaks } from '../../src';
+import { buildDailySummary, computeBoardFigures, listNewStreaks } from '../../src';
 import { createTestStock, getCodes } from './testStock';
 
 describe('new streaks', () => {
@@ -31,7 +31,7 @@ describe('new streaks', () => {
     const stocks = [createTestStock('2330', { foreign: [1, 1, 1], trust: [-1, -1, -1] })];
     const summary = buildDailySummary(
       { asOf: '2026-08-21', isSample: false },
-      { index: null, instTotals: null, breadth: { advancers: 0, decliners: 0, unchanged: 1 } },
+      { index: null, ...computeBoardFigures(stocks, []) },
       stocks,
       listNewStreaks(stocks),
     );

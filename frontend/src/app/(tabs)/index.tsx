@@ -1,1 +1,1 @@
-export { MoreScreen as default } from '@/features/more/MoreScreen';
+export { HomeScreen as default } from '@/features/market/home/HomeScreen';

@@ -1,0 +1,1 @@
+export { MoneyFlowScreen as default } from '@/features/market/flows/MoneyFlowScreen';

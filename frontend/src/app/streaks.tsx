@@ -1,0 +1,1 @@
+export { NewStreaksScreen as default } from '@/features/market/summary/NewStreaksScreen';

@@ -1,0 +1,75 @@
+import {
+  type DailySummary,
+  type IndexQuote,
+  type InstitutionTotals,
+  mapInvestors,
+  type TopIndustries,
+} from '@sanwen/core';
+import type { TFunction } from 'i18next';
+import type { Formatter } from '@/utils/formatter';
+
+export type SummaryFigures = Pick<
+  DailySummary,
+  'index' | 'breadth' | 'instTotals' | 'topIndustries'
+>;
+
+interface Wording {
+  t: TFunction<'market'>;
+  format: Formatter;
+  getIndustryName(industry: string): string;
+}
+
+function describeIndex({ close, change, changePct }: IndexQuote, { t, format }: Wording): string {
+  const figures = {
+    close: format.formatNumber(close, { digits: 2 }),
+    points: format.formatNumber(Math.abs(change ?? 0), { digits: 2 }),
+    percent: format.formatPercent(Math.abs(changePct ?? 0)),
+  };
+  if (change === null) return t('summary.sentences.indexClose', figures);
+  if (change === 0) return t('summary.sentences.indexFlat', figures);
+  return t(change > 0 ? 'summary.sentences.indexUp' : 'summary.sentences.indexDown', figures);
+}
+
+function describeInstitutions(totals: InstitutionTotals, { t, format }: Wording): string {
+  const clauses = mapInvestors((investor) => {
+    const amount = totals[investor];
+    const side = amount > 0 ? 'bought' : 'sold';
+    return t(`summary.sentences.${amount === 0 ? 'even' : side}`, {
+      investor: t(`summary.investors.${investor}`),
+      amount: format.formatTwd(Math.abs(amount)),
+    });
+  });
+  return t(
+    `summary.sentences.${totals.isEstimate ? 'estimatedInstitutions' : 'institutions'}`,
+    clauses,
+  );
+}
+
+function describeIndustries(
+  industries: TopIndustries,
+  { t, getIndustryName }: Wording,
+): string | null {
+  const [bought, sold] = [industries.bought[0], industries.sold[0]].map(
+    (row) => row && getIndustryName(row.industry),
+  );
+  if (bought && sold) return t('summary.sentences.industries', { bought, sold });
+  if (bought) return t('summary.sentences.industryBought', { bought });
+  return sold ? t('summary.sentences.industrySold', { sold }) : null;
+}
+
+/** States the day's figures. A figure that is missing loses its sentence. */
+export function buildSummaryParagraph(figures: SummaryFigures, wording: Wording): string {
+  const { index, breadth, instTotals, topIndustries } = figures;
+  const { t, format } = wording;
+  return [
+    index && describeIndex(index, wording),
+    t('summary.sentences.breadth', {
+      advancers: format.formatNumber(breadth.advancers),
+      decliners: format.formatNumber(breadth.decliners),
+    }),
+    instTotals && describeInstitutions(instTotals, wording),
+    describeIndustries(topIndustries, wording),
+  ]
+    .filter((sentence) => sentence !== null)
+    .join(t('summary.sentenceSeparator'));
+}
