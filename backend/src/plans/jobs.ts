@@ -1,7 +1,7 @@
 import type { ServerServices } from '../services';
 import { createPurchaseService } from './purchases';
 
-const RECHECK_QUEUE = 'recheck-subscriptions';
+export const RECHECK_QUEUE = 'recheck-subscriptions';
 const EVERY_FIVE_MINUTES = '*/5 * * * *';
 
 export async function registerPlanJobs(services: ServerServices): Promise<void> {
