@@ -129,13 +129,21 @@ async function planSecondarySteps(run: IngestRun): Promise<Step[]> {
 }
 
 async function ingestNight(run: IngestRun, isDateExplicit: boolean): Promise<RunResult> {
-  for (const step of planHolidaySteps(run.toDate)) await runReportedStep(run, step);
+  // Only known securities get dividends, so an empty database reads the lists first.
+  const isEmpty = (await readStoredRange(run.pool)).lastDate === null;
+  const firstSteps = [
+    ...planHolidaySteps(run.toDate),
+    ...(isEmpty ? planReferenceSteps(run.toDate) : []),
+  ];
+  for (const step of firstSteps) await runReportedStep(run, step);
   const result = await assessTradingDays(run, await ingestTradingDays(run, isDateExplicit));
 
   const { lastDate } = await readStoredRange(run.pool);
   const edition = await findEditionStatus(run.pool);
-  if (lastDate !== edition?.asOf) await publishChanges(run);
-  if (result.outcome !== 'complete' && result.outcome !== 'closed') return result;
+  const isUpToDate = result.outcome === 'complete' || result.outcome === 'closed';
+  // A run that fails still publishes the whole days that it caught up on.
+  if (isUpToDate || lastDate !== edition?.asOf) await publishChanges(run);
+  if (!isUpToDate) return result;
 
   for (const step of await planSecondarySteps(run)) await runReportedStep(run, step);
   await publishChanges(run);

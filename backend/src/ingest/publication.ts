@@ -16,7 +16,7 @@ export async function findEditionStatus(database: Queryable): Promise<IngestStat
   return edition ? { ...edition, publishedAt: edition.publishedAt.toISOString() } : null;
 }
 
-/** Publishes an edition if a step, of this run or a killed one, changed history since the last. */
+/** Publishes unless the edition has the last stored day and every change, even a killed run's. */
 export async function publishChanges(run: IngestRun): Promise<void> {
   const { pool, clock } = run;
   const { lastDate } = await readStoredRange(pool);
@@ -29,7 +29,8 @@ export async function publishChanges(run: IngestRun): Promise<void> {
   const unpublished = await pool.query(
     'SELECT key, revision FROM ingest.steps WHERE revision > published_revision',
   );
-  if (unpublished.rows.length === 0) return;
+  const edition = await findEditionStatus(pool);
+  if (unpublished.rows.length === 0 && edition?.asOf === lastDate) return;
   await publishEdition(pool, { clock });
   await pool.query(
     `UPDATE ingest.steps SET published_revision = published.revision

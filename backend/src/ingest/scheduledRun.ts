@@ -27,7 +27,7 @@ async function findAlert(
   if (isCurrent || !slot.isFinal) return undefined;
   return {
     subject: `Sanwen: no edition for ${expectedDate}`,
-    text: `Users still see ${edition?.asOf}. The next run will try again.\n\n${formatRun(run)}`,
+    text: `Users still see ${edition?.asOf}. The next run will try again.\nTo pass over a day whose reports stay broken, run "market ingest --date" with a later day.\n\n${formatRun(run)}`,
   };
 }
 

@@ -58,7 +58,7 @@ export function identifyRequest(path: string, parameters: Parameters): StandInRe
   const [, quarter] = /^tifrs-(\w+)\.zip$/.exec(parameters.fileName ?? '') ?? [];
   if (quarter) return { report: 'tifrs', market, period: quarter };
 
-  const report = path.replace(/^.*\/(ajax_|mopsfin_)?|(_[LOR]|sub)$/g, '');
+  const report = path.replace(/^.*\/(ajax_|mopsfin_)?|(_[LOR]|sub|\.jsp)$/g, '');
   return { report, market, period: readPeriod(report, parameters), code: parameters.STK_NO };
 }
 

@@ -1,5 +1,4 @@
 import type { Statement } from '@sanwen/core';
-import { assertHtmlComplete } from '../formats/html';
 import { requireRows } from '../formats/table';
 import { decodeReply } from '../formats/text';
 import { readZipMembers } from '../formats/zip';
@@ -57,7 +56,7 @@ function parseFiling(body: Buffer): ParsedReply<Filing> {
   const code = getHeaderFact(html, 'CompanyID', /^\w{4,10}$/);
   const year = getHeaderFact(html, 'Year', /^20\d{2}$/);
   const quarter = getHeaderFact(html, 'Quarter', /^[1-4]$/);
-  assertHtmlComplete(html, '</html>');
+  if (!/<\/html>/i.test(html)) throw new SourceError('truncated', 'the filing ends before </html>');
   // Single-quarter and prior-year values of a concept sit beside the year-to-date one.
   const context = `From${year}0101To${year}${QUARTER_END_DAYS[quarter]}`;
   const fact = INTEREST_CONCEPTS.flatMap((concept) => findFacts(html, concept)).find(

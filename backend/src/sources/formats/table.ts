@@ -18,6 +18,8 @@ export const CODE_COLUMN = [
 
 export const NAME_COLUMN = ['證券名稱', '股票名稱', '名稱'];
 
+/** PostgreSQL or an archive would refuse these. U+FFFD stands for a character that Big5 lacks. */
+const UNSTORABLE_CHARACTER_PATTERN = /[\0\p{Cs}\uFFFD]/gu;
 const MISSING_NUMBER_PATTERN = /^(-*|N\/?A|null)$/;
 const NUMBER_PATTERN = /^[+-]?(\d{1,15}(\.\d+)?|\.\d+)$/;
 
@@ -66,7 +68,7 @@ export class TableRow {
     }
     const cell = this.cells[index];
     if (cell === undefined) throw this.createCellError(column, 'is missing');
-    return cell.trim();
+    return cell.trim().replace(UNSTORABLE_CHARACTER_PATTERN, '?');
   }
 
   getCode(): string {

@@ -34,9 +34,7 @@ function readListing(row: TableRow): Listing[] {
   if (!market) throw new SourceError('changed_format', `${code} has the 市場別 "${marketLabel}"`);
   const industry = normalizeIndustry(row.getText('產業別'));
   const listedDate = row.getDate(['上市日', '登錄日']);
-  // Big5 lacks some name characters, and an archive may not contain U+FFFD.
-  const name = nameParts.join(' ').replaceAll('\uFFFD', '?');
-  return [{ code, name, market, kind, industry, listedDate }];
+  return [{ code, name: nameParts.join(' '), market, kind, industry, listedDate }];
 }
 
 /** The ISIN register: every security currently listed on one board. */
