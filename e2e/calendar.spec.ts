@@ -87,6 +87,23 @@ test("the watchlist filter keeps only the user's stocks", async ({
   await expect(rows.filter({ hasNotText: conference.code })).toHaveCount(0);
 });
 
+test('a day of 79 conferences scrolls to its last one', async ({ page, apiUrl }) => {
+  const events = Array.from({ length: 79 }, (_, index) => ({
+    ...conference,
+    id: `conference:${index}`,
+    code: String(5001 + index),
+  }));
+  await page.route(`${apiUrl}/calendar`, async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, json: { ...(await response.json()), events } });
+  });
+  await page.goto(`/calendar?date=${conference.date}`);
+
+  await page.getByTestId('event-conference').filter({ hasText: '5079' }).click();
+
+  await expect(page.getByRole('button', { name: 'Open 5079' })).toBeVisible();
+});
+
 test('the next month shows its own settlement', async ({ page }) => {
   await page.goto('/calendar');
 

@@ -38,9 +38,8 @@ export function DayEventList({
       <SectionList
         {...scrollProps}
         sections={listDaySections(events, date)}
-        stickySectionHeadersEnabled
+        stickySectionHeadersEnabled={false}
         keyExtractor={(event) => event.id}
-        windowSize={5}
         ListHeaderComponent={
           <Column gap="$sm">
             {header}
@@ -58,7 +57,7 @@ export function DayEventList({
         }
         ListEmptyComponent={emptyState}
         renderSectionHeader={({ section }) => (
-          <Row justifyContent="space-between" paddingVertical="$sm" backgroundColor="$page">
+          <Row justifyContent="space-between" paddingVertical="$sm">
             <Text role="heading" aria-level={3} variant="label" flex={1}>
               {t(`sections.${section.key}`)}
             </Text>

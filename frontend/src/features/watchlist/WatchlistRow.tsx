@@ -11,6 +11,7 @@ import { VerdictChip } from '@/components/VerdictChip';
 import { TOUCH_SIZE } from '@/constants/tokens';
 import { getDirectionTone } from '@/constants/tones';
 import { VERDICT_TOPICS } from '@/constants/verdicts';
+import { useIsOffline } from '@/hooks/useIsOffline';
 import { useLoadedData } from '@/hooks/useResource';
 import { useTones } from '@/hooks/useTones';
 import { openStock } from '@/utils/navigation';
@@ -60,8 +61,9 @@ export function WatchlistRow({
   isEditing,
   canStartDrag,
 }: WatchlistRowProps): ReactElement {
-  const { t } = useTranslation('watchlist');
+  const { t } = useTranslation(['watchlist', 'stock']);
   const tones = useTones();
+  const isOffline = useIsOffline();
   const { moveStock, removeStock } = useWatchlistActions();
   const [isSwiping, setIsSwiping] = useState(false);
   const changePct = item && item.closeDate === item.asOf ? item.changePct : null;
@@ -122,7 +124,7 @@ export function WatchlistRow({
           VERDICT_TOPICS.map((topic) => <VerdictChip key={topic} stock={item} topic={topic} />)
         ) : (
           <Text variant="small" muted>
-            {t('row.pending')}
+            {t(isOffline ? 'stock:connectToLoad' : 'row.pending')}
           </Text>
         )}
       </Row>

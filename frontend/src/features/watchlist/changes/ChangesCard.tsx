@@ -13,10 +13,14 @@ import { ChangeEntryRow } from './ChangeEntryRow';
 
 const PREVIEW_ENTRY_COUNT = 3;
 
-export function ChangesCard({ watchlist }: { watchlist: Watchlist }): ReactElement {
+export function ChangesCard({ watchlist }: { watchlist: Watchlist }): ReactElement | null {
   const { t } = useTranslation('watchlist');
-  const entries = listChangeEntries(watchlist, useWatchedCodes());
-  if (entries.length === 0) return <Notice icon="sparkle" text={t('changes.none')} />;
+  const codes = useWatchedCodes();
+  const entries = listChangeEntries(watchlist, codes);
+  if (entries.length === 0) {
+    const isEveryStockLoaded = codes.every((code) => watchlist.codes.includes(code));
+    return isEveryStockLoaded ? <Notice icon="sparkle" text={t('changes.none')} /> : null;
+  }
   return (
     <Card
       testID="changes-card"
