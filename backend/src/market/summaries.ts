@@ -32,9 +32,9 @@ async function selectSummaryRow<Row extends object>(
   const result = await database.query<Row & { date: IsoDate | null }>({
     name: statementName,
     text: `SELECT day.date, ${columnsSql}
-           FROM current_edition
-           JOIN editions ON editions.id = edition_id
-           LEFT JOIN daily_summaries day ON day.date = coalesce($1, as_of) AND day.date <= as_of`,
+           FROM editions
+           LEFT JOIN daily_summaries day ON day.date = coalesce($1, as_of) AND day.date <= as_of
+           WHERE editions.id = (SELECT edition_id FROM current_edition)`,
     values: [date ?? null],
   });
   const [row] = result.rows;

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, {
+  Circle,
   Defs,
-  Ellipse,
   G,
   Line,
   LinearGradient,
@@ -20,7 +20,7 @@ import type { FlowBar, FlowBarLayout } from './flowBarGeometry';
 import { FlowParticles } from './FlowParticles';
 
 const BAR_RADIUS = 3;
-const HALO_MARGIN = 26;
+const HALO_RADIUS = 22;
 /** A band of light is not discernible in a shorter bar. */
 const MINIMUM_SWEEP_LENGTH = 12;
 
@@ -29,45 +29,61 @@ function toSweep(bar: FlowBar): Sweep {
     clipPath: buildRectanglePath(bar, BAR_RADIUS),
     bounds: bar,
     direction: 'left',
-    intensity: 0.2 + 0.5 * bar.strength,
+    intensity: 0.15 + 0.45 * bar.strength,
   };
 }
 
 interface BarGroupProps {
   bars: FlowBar[];
-  side: 'left' | 'right';
+  axisX: number;
+  /** The plot's edge on this side of the axis. */
+  edgeX: number;
   color: string;
 }
 
-/** Bars that are brightest at the axis, each over a halo that grows with its amount. */
-function BarGroup({ bars, side, color }: BarGroupProps): ReactElement {
+/** Each bar lies in a beam that fades toward the edge, over a halo. Both brighten with the amount. */
+function BarGroup({ bars, axisX, edgeX, color }: BarGroupProps): ReactElement {
   const id = useSvgId();
+  const outward = edgeX > axisX ? { x1: 0, x2: 1 } : { x1: 1, x2: 0 };
   return (
     <G>
       <Defs>
-        <LinearGradient id={`${id}bar`} x1={0} y1={0} x2={1} y2={0}>
-          <Stop offset={0} stopColor={color} stopOpacity={side === 'left' ? 0.62 : 1} />
-          <Stop offset={1} stopColor={color} stopOpacity={side === 'left' ? 1 : 0.62} />
+        <LinearGradient id={`${id}bar`} {...outward} y1={0} y2={0}>
+          <Stop offset={0} stopColor={color} stopOpacity={0.7} />
+          <Stop offset={1} stopColor={color} />
+        </LinearGradient>
+        <LinearGradient id={`${id}beam`} {...outward} y1={0} y2={0}>
+          <Stop offset={0} stopColor={color} stopOpacity={0.5} />
+          <Stop offset={1} stopColor={color} stopOpacity={0} />
         </LinearGradient>
         <RadialGradient id={`${id}halo`}>
-          <Stop offset={0} stopColor={color} stopOpacity={0.55} />
-          <Stop offset={0.55} stopColor={color} stopOpacity={0.18} />
+          <Stop offset={0} stopColor={color} stopOpacity={0.9} />
+          <Stop offset={0.5} stopColor={color} stopOpacity={0.3} />
           <Stop offset={1} stopColor={color} stopOpacity={0} />
         </RadialGradient>
       </Defs>
-      {bars.map((bar) => (
-        <G key={bar.top}>
-          <Ellipse
-            cx={(bar.left + bar.right) / 2}
-            cy={(bar.top + bar.bottom) / 2}
-            rx={(bar.right - bar.left) / 2 + HALO_MARGIN * bar.strength}
-            ry={22}
-            fill={`url(#${id}halo)`}
-            fillOpacity={bar.strength}
-          />
-          <Path d={buildRectanglePath(bar, BAR_RADIUS)} fill={`url(#${id}bar)`} />
-        </G>
-      ))}
+      {bars.map((bar) => {
+        const barPath = buildRectanglePath(bar, BAR_RADIUS);
+        const beam = { ...bar, left: Math.min(axisX, edgeX), right: Math.max(axisX, edgeX) };
+        return (
+          <G key={bar.top}>
+            <Path
+              d={buildRectanglePath(beam)}
+              fill={`url(#${id}beam)`}
+              fillOpacity={bar.strength}
+            />
+            <Circle
+              cx={bar.amount > 0 ? bar.right : bar.left}
+              cy={(bar.top + bar.bottom) / 2}
+              r={HALO_RADIUS}
+              fill={`url(#${id}halo)`}
+              fillOpacity={bar.strength}
+            />
+            <Path d={barPath} fill={COLORS.card} />
+            <Path d={barPath} fill={`url(#${id}bar)`} />
+          </G>
+        );
+      })}
     </G>
   );
 }
@@ -96,8 +112,8 @@ export function FlowBarsPlot({
       <View>
         <Svg width={width} height={height}>
           <Line x1={axisX} x2={axisX} y2={height} stroke={COLORS.outline} />
-          <BarGroup bars={inflows} side="right" color={rise.color} />
-          <BarGroup bars={outflows} side="left" color={fall.color} />
+          <BarGroup bars={inflows} axisX={axisX} edgeX={width} color={rise.color} />
+          <BarGroup bars={outflows} axisX={axisX} edgeX={0} color={fall.color} />
         </Svg>
       </View>
       <SweepGlow

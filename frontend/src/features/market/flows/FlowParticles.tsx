@@ -5,12 +5,16 @@ import Svg, { Defs, G, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { useLoopProgress } from '@/components/charts/useLoopProgress';
 import { useSvgId } from '@/components/charts/useSvgId';
 import { COLORS } from '@/constants/tokens';
-import { type FlowBar, type FlowParticle, scatterParticles } from './flowBarGeometry';
+import {
+  type FlowBar,
+  type FlowParticle,
+  PARTICLE_HEIGHT,
+  scatterParticles,
+} from './flowBarGeometry';
 
-/** Points per second. Particles alternate between the layers, which gives the stream depth. */
+/** Points per second. Layers at different speeds give the stream depth. */
 const LAYER_SPEEDS = [42, 68];
-const PARTICLE_HEIGHT = 2;
-const EDGE_FADE_WIDTH = 36;
+const EDGE_FADE_WIDTH = 24;
 
 interface ParticleLayerProps {
   particles: FlowParticle[];
@@ -100,17 +104,18 @@ export function FlowParticles({
   const [firstBar] = bars;
   const lastBar = bars.at(-1);
   if (!firstBar || !lastBar) return null;
-  const top = firstBar.top - PARTICLE_HEIGHT / 2;
-  const height = lastBar.bottom - firstBar.top + PARTICLE_HEIGHT;
-  const particles = bars
-    .flatMap((bar) => scatterParticles(bar, width))
-    .map((particle) => ({ ...particle, y: particle.y - firstBar.top }));
+  const { top } = firstBar;
+  const height = lastBar.bottom - top;
+  const getParticles = (layerIndex: number): FlowParticle[] =>
+    bars
+      .flatMap((bar) => scatterParticles(bar, width, layerIndex))
+      .map((particle) => ({ ...particle, y: particle.y - top }));
   return (
     <View style={[styles.lane, { [side]: 0, top, width, height }]}>
       {LAYER_SPEEDS.map((speed, layerIndex) => (
         <ParticleLayer
           key={speed}
-          particles={particles.filter((_, index) => index % LAYER_SPEEDS.length === layerIndex)}
+          particles={getParticles(layerIndex)}
           width={width}
           height={height}
           color={color}

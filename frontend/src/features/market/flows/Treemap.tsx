@@ -64,14 +64,14 @@ export function Treemap({
   }
 
   function renderRemainder(remainder: TreemapItem[], box: TileBox): ReactElement {
-    const name = t('treemap.remainder', { count: remainder.length });
+    const share = formatShare(sum(remainder, (item) => item.size));
+    const name = `${t('treemap.remainder', { count: remainder.length })} · ${share}`;
     return (
       <TreemapTile
-        key="remainder"
         box={box}
         color={COLORS.inset}
         names={[name]}
-        details={[formatShare(sum(remainder, (item) => item.size))]}
+        details={[]}
         label={name}
         onPress={onSelectRemainder}
       />
@@ -85,14 +85,15 @@ export function Treemap({
   return (
     <Column gap="$md">
       <MeasuredArea testID="treemap" height={height}>
-        {(width) =>
-          layOutTreemap(items, width, height).map(({ items: tileItems, box }) => {
-            const [item, ...otherItems] = tileItems;
-            return item && otherItems.length === 0
-              ? renderItem(item, box)
-              : renderRemainder(tileItems, box);
-          })
-        }
+        {(width) => {
+          const { tiles, remainder } = layOutTreemap(items, width, height);
+          return (
+            <>
+              {tiles.map(({ item, box }) => renderItem(item, box))}
+              {remainder && renderRemainder(remainder.items, remainder.box)}
+            </>
+          );
+        }}
       </MeasuredArea>
       <Row justifyContent="space-between" flexWrap="wrap" gap="$md">
         <SegmentedControl

@@ -1,14 +1,15 @@
-import { max } from 'd3-array';
 import { type Bounds, clampNumber } from '@/components/charts/plotGeometry';
+import { createBarScale } from '../shared/barScale';
 
-const BAR_HEIGHT = 16;
+const BAR_HEIGHT = 24;
 const MINIMUM_BAR_LENGTH = 3;
 /** The longest bar leaves the rest of its side to the particles. */
-const MAXIMUM_BAR_FRACTION = 0.8;
+const MAXIMUM_BAR_FRACTION = 0.82;
 /** Each side of the axis keeps this much of the width for the other side's labels. */
 const MINIMUM_SIDE_FRACTION = 0.42;
 
-const MAXIMUM_PARTICLE_COUNT = 14;
+export const PARTICLE_HEIGHT = 2;
+const MAXIMUM_PARTICLE_COUNT = 8;
 const MAXIMUM_PARTICLE_LENGTH = 30;
 /** Steps of the R2 low-discrepancy sequence, which scatters points evenly and repeatably. */
 const SCATTER_STEPS = { x: 0.7548776662, y: 0.569840291 };
@@ -26,18 +27,19 @@ export interface FlowBarLayout {
 
 /** One row for each amount. Buying extends right of the axis and selling left, on one scale. */
 export function layOutFlowBars(amounts: number[], width: number, rowHeight: number): FlowBarLayout {
-  const largestInflow = Math.max(0, max(amounts) ?? 0);
-  const largestOutflow = Math.max(0, max(amounts, (amount) => -amount) ?? 0);
-  const outflowShare = largestOutflow / (largestInflow + largestOutflow || 1);
+  const getFraction = createBarScale(amounts);
+  const inflowFraction = getFraction(Math.max(0, ...amounts));
+  const outflowFraction = getFraction(Math.min(0, ...amounts));
+  const outflowShare = outflowFraction / (inflowFraction + outflowFraction || 1);
   const axisX = width * clampNumber(outflowShare, MINIMUM_SIDE_FRACTION, 1 - MINIMUM_SIDE_FRACTION);
-  const amountPerPoint =
-    Math.max(largestInflow / (width - axisX), largestOutflow / axisX) / MAXIMUM_BAR_FRACTION;
+  const longestLength =
+    MAXIMUM_BAR_FRACTION * Math.min((width - axisX) / inflowFraction, axisX / outflowFraction);
   const bars = amounts.map((amount, index) => {
-    const size = Math.abs(amount);
-    const length = size === 0 ? 0 : Math.max(MINIMUM_BAR_LENGTH, size / amountPerPoint);
+    const fraction = getFraction(amount);
+    const length = amount === 0 ? 0 : Math.max(MINIMUM_BAR_LENGTH, fraction * longestLength);
     const left = amount < 0 ? axisX - length : axisX;
     const top = (index + 0.5) * rowHeight - BAR_HEIGHT / 2;
-    const strength = size === 0 ? 0 : Math.sqrt(size / Math.max(largestInflow, largestOutflow));
+    const strength = Math.sqrt(fraction);
     return { amount, strength, left, right: left + length, top, bottom: top + BAR_HEIGHT };
   });
   return { axisX, bars };
@@ -50,17 +52,24 @@ export interface FlowParticle {
   opacity: number;
 }
 
-/** Scatters particles along `bar`'s row, within `laneWidth`. A stronger bar gets more and brighter ones. */
-export function scatterParticles(bar: FlowBar, laneWidth: number): FlowParticle[] {
+/**
+ * Scatters particles along `bar`'s row, differently for each `layerIndex`. A stronger bar gets more,
+ * longer and brighter ones.
+ */
+export function scatterParticles(
+  bar: FlowBar,
+  laneWidth: number,
+  layerIndex: number,
+): FlowParticle[] {
   const particleCount = Math.ceil(bar.strength * MAXIMUM_PARTICLE_COUNT);
   const length = Math.min(laneWidth, MAXIMUM_PARTICLE_LENGTH * (0.4 + 0.6 * bar.strength));
   return Array.from({ length: particleCount }, (_, index) => {
-    const sequenceIndex = bar.top + index;
+    const sequenceIndex = bar.top + layerIndex * particleCount + index;
     return {
       x: ((sequenceIndex * SCATTER_STEPS.x) % 1) * (laneWidth - length),
-      y: bar.top + ((sequenceIndex * SCATTER_STEPS.y) % 1) * BAR_HEIGHT,
+      y: bar.top + ((sequenceIndex * SCATTER_STEPS.y) % 1) * (BAR_HEIGHT - PARTICLE_HEIGHT),
       length,
-      opacity: 0.35 + 0.65 * bar.strength,
+      opacity: 0.45 + 0.55 * bar.strength,
     };
   });
 }

@@ -2,8 +2,8 @@ import { sum } from 'd3-array';
 import { hierarchy, treemap, treemapSquarify } from 'd3-hierarchy';
 
 const TILE_GAP = 2;
-/** Smaller items merge into one tile, because they could be neither labelled nor pressed. */
-const MINIMUM_TILE_AREA = 34 * 34;
+/** Fits a four-digit code. A smaller tile could be neither labelled nor pressed. */
+export const MINIMUM_TILE_SIZE = { width: 36, height: 26 };
 
 export interface TileBox {
   left: number;
@@ -12,41 +12,79 @@ export interface TileBox {
   height: number;
 }
 
-export interface TreemapTile<Item> {
-  /** One item, or all the items that are too small for tiles of their own. */
-  items: Item[];
-  box: TileBox;
+export interface TreemapLayout<Item> {
+  tiles: { item: Item; box: TileBox }[];
+  /** A strip along the bottom for the items that are too small for tiles of their own. */
+  remainder: { items: Item[]; box: TileBox } | null;
 }
 
 interface TreemapNode<Item> {
-  items: Item[];
+  item?: Item;
   children?: TreemapNode<Item>[];
 }
 
-/** Tiles `width` × `height` in proportion to `size`, largest first. Items without a size are left out. */
-export function layOutTreemap<Item extends { size: number }>(
+interface SizedItem {
+  size: number;
+}
+
+function layOutTiles<Item extends SizedItem>(
   items: Item[],
   width: number,
   height: number,
-): TreemapTile<Item>[] {
-  const sortedItems = items.filter((item) => item.size > 0).sort((a, b) => b.size - a.size);
-  const minimumSize =
-    (sum(sortedItems, (item) => item.size) * MINIMUM_TILE_AREA) / (width * height);
-  const groups = [
-    ...sortedItems.filter((item) => item.size >= minimumSize).map((item) => [item]),
-    sortedItems.filter((item) => item.size < minimumSize),
-  ].filter((group) => group.length > 0);
-  const root = hierarchy<TreemapNode<Item>>({
-    items: [],
-    children: groups.map((group) => ({ items: group })),
-  }).sum((node) => sum(node.items, (item) => item.size));
+): TreemapLayout<Item>['tiles'] {
+  const root = hierarchy<TreemapNode<Item>>({ children: items.map((item) => ({ item })) }).sum(
+    (node) => node.item?.size ?? 0,
+  );
   const applyLayout = treemap<TreemapNode<Item>>()
     .tile(treemapSquarify.ratio(1))
     .size([width, height])
     .paddingInner(TILE_GAP)
     .round(true);
-  return (applyLayout(root).children ?? []).map(({ data, x0, x1, y0, y1 }) => ({
-    items: data.items,
-    box: { left: x0, top: y0, width: x1 - x0, height: y1 - y0 },
-  }));
+  return applyLayout(root)
+    .leaves()
+    .flatMap(({ data: { item }, x0, x1, y0, y1 }) =>
+      item ? [{ item, box: { left: x0, top: y0, width: x1 - x0, height: y1 - y0 } }] : [],
+    );
+}
+
+/** Gives the first `tileCount` of `items` a tile each, and the others the bottom strip. */
+function layOutWithTileCount<Item extends SizedItem>(
+  items: Item[],
+  tileCount: number,
+  width: number,
+  height: number,
+): TreemapLayout<Item> {
+  if (tileCount === items.length)
+    return { tiles: layOutTiles(items, width, height), remainder: null };
+  const smallItems = items.slice(tileCount);
+  const stripFraction = sum(smallItems, (item) => item.size) / sum(items, (item) => item.size);
+  const stripHeight = Math.max(MINIMUM_TILE_SIZE.height, Math.round(height * stripFraction));
+  const top = height - stripHeight;
+  return {
+    tiles: layOutTiles(items.slice(0, tileCount), width, Math.max(0, top - TILE_GAP)),
+    remainder: { items: smallItems, box: { left: 0, top, width, height: stripHeight } },
+  };
+}
+
+function isLargeEnough({ box }: { box: TileBox }): boolean {
+  return box.width >= MINIMUM_TILE_SIZE.width && box.height >= MINIMUM_TILE_SIZE.height;
+}
+
+/**
+ * Divides `width` × `height` in proportion to `size`, with as many tiles of at least
+ * `MINIMUM_TILE_SIZE` as possible. Items of size 0 are left out.
+ */
+export function layOutTreemap<Item extends SizedItem>(
+  items: Item[],
+  width: number,
+  height: number,
+): TreemapLayout<Item> {
+  const sortedItems = items
+    .filter((item) => item.size > 0)
+    .sort((left, right) => right.size - left.size);
+  for (let tileCount = sortedItems.length; tileCount > 0; tileCount--) {
+    const layout = layOutWithTileCount(sortedItems, tileCount, width, height);
+    if (layout.tiles.every(isLargeEnough)) return layout;
+  }
+  return layOutWithTileCount(sortedItems, 0, width, height);
 }

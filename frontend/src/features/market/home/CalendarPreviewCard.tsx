@@ -1,4 +1,4 @@
-import { type CalendarPreview, type IsoDate, isWeekday } from '@sanwen/core';
+import { type CalendarEvent, type CalendarPreview, type IsoDate, isWeekday } from '@sanwen/core';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +11,7 @@ import { EVENT_APPEARANCES } from '@/features/calendar/eventAppearances';
 import { useCalendarText } from '@/features/calendar/useCalendarText';
 import { useFormat } from '@/hooks/useFormat';
 import { useTones } from '@/hooks/useTones';
+import { useShortStockName } from '../shared/useShortStockName';
 
 /** Seven columns leave no room for larger text. */
 const DAY_MAX_FONT_SCALE = 1.3;
@@ -64,9 +65,29 @@ function PreviewDay({ day }: { day: CalendarPreview['days'][number] }): ReactEle
   );
 }
 
+function PreviewEvent({ event }: { event: CalendarEvent }): ReactElement {
+  const { t } = useTranslation('market');
+  const { getDayTitle, getEventTitle } = useCalendarText();
+  const getStockName = useShortStockName();
+  const day = getDayTitle(event.date);
+  const text =
+    event.code === null
+      ? { title: getEventTitle(event), detail: day }
+      : {
+          title: `${event.code} ${getStockName({ name: event.title, nameEn: event.titleEn })}`,
+          detail: `${day} · ${t(`home.eventTypes.${event.type}`)}`,
+        };
+  return (
+    <ListRow
+      {...EVENT_APPEARANCES[event.type]}
+      {...text}
+      onPress={() => openCalendar(event.date)}
+    />
+  );
+}
+
 export function CalendarPreviewCard({ preview }: { preview: CalendarPreview }): ReactElement {
   const { t } = useTranslation(['market', 'common']);
-  const { getDayTitle, getEventTitle } = useCalendarText();
   const hasEvents = preview.days.some((day) => day.eventCount > 0);
   return (
     <Card
@@ -83,13 +104,7 @@ export function CalendarPreviewCard({ preview }: { preview: CalendarPreview }): 
       </Row>
       <Column>
         {preview.highlights.map((event) => (
-          <ListRow
-            key={event.id}
-            {...EVENT_APPEARANCES[event.type]}
-            title={getEventTitle(event)}
-            detail={getDayTitle(event.date)}
-            onPress={() => openCalendar(event.date)}
-          />
+          <PreviewEvent key={event.id} event={event} />
         ))}
       </Column>
     </Card>

@@ -62,7 +62,7 @@ export function HomePreviews({ today }: { today: MarketToday }): ReactElement {
         subtitle={t('streaks.count', { count: today.newStreakCount })}
         onPress={() => router.push('/summary')}
       >
-        <SummaryText figures={today} />
+        <SummaryText figures={{ index: today.index, topIndustries: today.topIndustries }} />
       </Card>
       <CalendarPreviewCard preview={today.calendar} />
     </>

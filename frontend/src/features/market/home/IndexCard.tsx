@@ -14,7 +14,7 @@ import { useTones } from '@/hooks/useTones';
 import { IndexQuoteBlock } from '../shared/IndexQuoteBlock';
 
 /** The height of everything else in Home's first screenful, which the chart must leave room for. */
-const RESERVED_HEIGHT = 548;
+const RESERVED_HEIGHT = 574;
 const CHART_HEIGHTS = { minimum: 96, maximum: 200 };
 
 function IndexChart({ series, range }: { series: IndexSeries; range: IndexRange }): ReactElement {

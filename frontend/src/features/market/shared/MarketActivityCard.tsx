@@ -30,7 +30,12 @@ function InstitutionColumns({ totals }: { totals: InstitutionTotals }): ReactEle
       {INVESTORS.map((investor) => (
         <Column key={investor} flexGrow={1} minWidth="30%" gap="$xxs">
           <Text variant="label">{t(`investors.${investor}`)}</Text>
-          <SignedText testID={`total-${investor}`} variant="value" value={totals[investor]}>
+          <SignedText
+            testID={`total-${investor}`}
+            variant="value"
+            tabular={false}
+            value={totals[investor]}
+          >
             {formatTwd(totals[investor], { signed: true })}
           </SignedText>
           <RowBar

@@ -8,10 +8,8 @@ import {
 import type { TFunction } from 'i18next';
 import type { Formatter } from '@/utils/formatter';
 
-export type SummaryFigures = Pick<
-  DailySummary,
-  'index' | 'breadth' | 'instTotals' | 'topIndustries'
->;
+export type SummaryFigures = Pick<DailySummary, 'index' | 'topIndustries'> &
+  Partial<Pick<DailySummary, 'breadth' | 'instTotals'>>;
 
 interface Wording {
   t: TFunction<'market'>;
@@ -63,13 +61,14 @@ export function buildSummaryParagraph(figures: SummaryFigures, wording: Wording)
   const { t, format } = wording;
   return [
     index && describeIndex(index, wording),
-    t('summary.sentences.breadth', {
-      advancers: format.formatNumber(breadth.advancers),
-      decliners: format.formatNumber(breadth.decliners),
-    }),
+    breadth &&
+      t('summary.sentences.breadth', {
+        advancers: format.formatNumber(breadth.advancers),
+        decliners: format.formatNumber(breadth.decliners),
+      }),
     instTotals && describeInstitutions(instTotals, wording),
     describeIndustries(topIndustries, wording),
   ]
-    .filter((sentence) => sentence !== null)
+    .filter(Boolean)
     .join(t('summary.sentenceSeparator'));
 }
