@@ -7,6 +7,11 @@ import type { Bounds, Point } from './plotGeometry';
 import { Tooltip, type TooltipContent } from './Tooltip';
 
 const DOT_SIZE = 10;
+/** A touch that moves further than this is a drag. */
+const DRAG_DISTANCE = 6;
+const HOLD_DURATION_MS = 400;
+/** A tap this near the crosshair dismisses it. In a dense series the same index is too small to hit. */
+const DISMISS_DISTANCE = 12;
 
 interface ScrubberProps {
   plot: Bounds;
@@ -19,29 +24,42 @@ interface ScrubberProps {
 
 /**
  * Covers a chart with a crosshair and tooltip. A horizontal drag shows them until the finger lifts,
- * a tap toggles them, and a vertical drag is left to the page's scroll.
+ * a tap or long press pins them, and a vertical drag is left to the page's scroll.
  */
 export function Scrubber({ plot, xPositions, points, getTooltip }: ScrubberProps): ReactElement {
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
+  const x = selectedIndex === null ? undefined : xPositions[selectedIndex];
+  const selectNearest = (touch: Point): void => setSelectedIndex(bisectCenter(xPositions, touch.x));
+
+  function toggleNearest(touch: Point): void {
+    const index = bisectCenter(xPositions, touch.x);
+    setSelectedIndex((previousIndex) => {
+      if (previousIndex === null) return index;
+      const distance = Math.abs((xPositions[previousIndex] ?? Infinity) - touch.x);
+      return previousIndex === index || distance < DISMISS_DISTANCE ? null : index;
+    });
+  }
+
   const drag = Gesture.Pan()
     .runOnJS(true)
-    .activeOffsetX([-6, 6])
+    .activeOffsetX([-DRAG_DISTANCE, DRAG_DISTANCE])
     .failOffsetY([-12, 12])
-    .onStart(({ x }) => setSelectedIndex(bisectCenter(xPositions, x)))
-    .onUpdate(({ x }) => setSelectedIndex(bisectCenter(xPositions, x)))
+    .onStart(selectNearest)
+    .onUpdate(selectNearest)
     .onEnd(() => setSelectedIndex(null));
-  const tap = Gesture.Tap()
+  const hold = Gesture.Pan()
     .runOnJS(true)
-    .maxDistance(6)
-    .onStart(({ x }) => {
-      const index = bisectCenter(xPositions, x);
-      setSelectedIndex((previousIndex) => (previousIndex === index ? null : index));
+    .activateAfterLongPress(HOLD_DURATION_MS)
+    .onStart(selectNearest)
+    .onUpdate(selectNearest)
+    .onEnd(({ translationX }) => {
+      if (Math.abs(translationX) > DRAG_DISTANCE) setSelectedIndex(null);
     });
+  const tap = Gesture.Tap().runOnJS(true).maxDistance(DRAG_DISTANCE).onStart(toggleNearest);
 
-  const x = selectedIndex === null ? undefined : xPositions[selectedIndex];
   const point = selectedIndex === null ? undefined : points?.[selectedIndex];
   return (
-    <GestureDetector gesture={Gesture.Race(drag, tap)} touchAction="pan-y">
+    <GestureDetector gesture={Gesture.Race(drag, hold, tap)} touchAction="pan-y">
       <View style={StyleSheet.absoluteFill}>
         {selectedIndex !== null && x !== undefined && (
           <>

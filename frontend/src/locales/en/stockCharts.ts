@@ -40,7 +40,7 @@ export const stockCharts = {
       'Line chart of the adjusted {{priceNoun}} with volume, {{period}}: from {{start}} to {{end}}, a change of {{change}}. Highest {{high}}, lowest {{low}}.',
     inputs:
       'The {{priceNoun}} at the start, {{start}}, and at the end, {{end}}. Highest and lowest also refer to the daily {{priceNoun}}.',
-    rule: 'Change = end ÷ start − 1. Earlier prices and volumes are adjusted for splits, capital reductions, stock dividends and rights issues, but not for cash dividends. Beyond one year the line keeps the highest and lowest day of each few weeks, and volume is the daily mean between them.',
+    rule: 'Change = end ÷ start − 1. Earlier prices and volumes are adjusted for splits, capital reductions, stock dividends and rights issues, but not for cash dividends. Beyond one year the line keeps the highest and lowest day of each few weeks, and volume is the daily mean between them. Extreme volume bars are cut off.',
   },
   priceMap: {
     levels: {
@@ -100,6 +100,8 @@ export const stockCharts = {
     cashYield: 'Yield',
     rise: 'Price up',
     fall: 'Price down',
+    restatedDividend:
+      'Dividends are as paid. The share count has since changed: {{year}}’s {{paid}} is {{adjusted}} on today’s shares.',
     noStartPrice: '{{year}} has no return, because the year before has no price on record.',
     noDividendRecords:
       'No dividends are on record for {{year}} and earlier, so only the price change is shown.',

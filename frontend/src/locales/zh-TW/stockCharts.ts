@@ -41,7 +41,7 @@ export const stockCharts: Translations<typeof english> = {
     summary:
       '還原{{priceNoun}}與成交量走勢圖，{{period}}：從 {{start}} 到 {{end}}，漲跌幅 {{change}}。最高 {{high}}，最低 {{low}}。',
     inputs: '期初{{priceNoun}} {{start}}，期末 {{end}}。最高與最低也以每日{{priceNoun}}為準。',
-    rule: '漲跌幅 = 期末 ÷ 期初 − 1。過去的股價與成交量已依分割、減資、配股與現金增資還原，不含現金股利。超過一年的走勢每幾週保留最高與最低的一天，成交量為其間的日均量。',
+    rule: '漲跌幅 = 期末 ÷ 期初 − 1。過去的股價與成交量已依分割、減資、配股與現金增資還原，不含現金股利。超過一年的走勢每幾週保留最高與最低的一天，成交量為其間的日均量。極端的量柱會截短。',
   },
   priceMap: {
     levels: {
@@ -96,6 +96,8 @@ export const stockCharts: Translations<typeof english> = {
     cashYield: '殖利率',
     rise: '股價上漲',
     fall: '股價下跌',
+    restatedDividend:
+      '股利為當時配發的金額。其後股數有變動，{{year}} 年的 {{paid}} 元相當於現在的每股 {{adjusted}} 元。',
     noStartPrice: '{{year}} 年沒有前一年的股價紀錄，因此沒有報酬率。',
     noDividendRecords: '{{year}} 年及更早無股利紀錄，只列股價漲跌。',
     summary:

@@ -72,16 +72,21 @@ describe('buildPeersGeometry', () => {
 describe('createPeerAxis', () => {
   it('spreads typical values out beside one outlier', () => {
     const values = [10, 12, 14, 900];
-    expect(values.map(createPeerAxis(values, 12, [0, 234]).getPosition)).toEqual([
-      0, 100, 200, 234,
+    expect(values.map(createPeerAxis(values, 12, [0, 240]).getPosition)).toEqual([
+      0, 100, 200, 240,
     ]);
   });
 
   it('puts a low outlier at the start of an inverted axis', () => {
     const values = [-400, 10, 12, 14];
-    expect(values.map(createPeerAxis(values, 12, [234, 0]).getPosition)).toEqual([
-      234, 200, 100, 0,
+    expect(values.map(createPeerAxis(values, 12, [240, 0]).getPosition)).toEqual([
+      240, 200, 100, 0,
     ]);
+  });
+
+  it('labels an outlier band with a limit that all its values pass', () => {
+    const { outlierBands } = createPeerAxis([10, 11, 12, 13, 14, 250.7, 900], 12, [0, 240]);
+    expect(outlierBands).toEqual([{ side: 'high', limit: 250, position: 240, breakPosition: 220 }]);
   });
 
   it('does not call an ordinary value an outlier because the rest are alike', () => {

@@ -1,5 +1,5 @@
 import type { PriceMark } from '@sanwen/core';
-import { pairs, sort } from 'd3-array';
+import { pairs, range, sort } from 'd3-array';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { getDatePositions } from '@/components/charts/lineGeometry';
@@ -33,6 +33,12 @@ describe('getVolumeBars', () => {
       bottom: 30,
     });
     expect(bars.map((bar) => bar.bottom - bar.top)).toEqual([0, 15, 30]);
+  });
+
+  it('clips one spike rather than flatten the other bars', () => {
+    const volumes = [...Array(99).fill(1000), 1e9];
+    const bars = getVolumeBars(range(100), volumes, { left: 0, right: 99, top: 0, bottom: 30 });
+    expect(bars.slice(-2).map((bar) => bar.bottom - bar.top)).toEqual([15, 30]);
   });
 });
 

@@ -7,6 +7,7 @@ import Svg, { Circle, Path } from 'react-native-svg';
 import { ChartText } from '@/components/charts/Axes';
 import { ChartFrame } from '@/components/charts/ChartFrame';
 import { buildRectanglesPath, DATE_AXIS_HEIGHT } from '@/components/charts/plotGeometry';
+import { useChartHeight } from '@/components/charts/useChartHeight';
 import { COLORS } from '@/constants/tokens';
 import { placeLabels } from './labelPlacement';
 import { PeersAxes } from './PeersAxes';
@@ -31,13 +32,14 @@ function PeersPlot({
   selectedCode,
   onSelect,
   width,
-}: PeersChartProps & { width: number }): ReactElement {
+  height,
+}: PeersChartProps & { width: number; height: number }): ReactElement {
   const { getChartLabel } = usePeerText();
   const plot = {
     left: 0,
     right: width - ROE_AXIS_WIDTH,
     top: 0,
-    bottom: CHART_HEIGHT - DATE_AXIS_HEIGHT,
+    bottom: height - DATE_AXIS_HEIGHT,
   };
   const geometry = buildPeersGeometry(section, plot);
   const { bubbles } = geometry;
@@ -54,7 +56,7 @@ function PeersPlot({
 
   return (
     <>
-      <Svg width={width} height={CHART_HEIGHT}>
+      <Svg width={width} height={height}>
         <PeersAxes plot={plot} width={width} geometry={geometry} medians={section.medians} />
         {/* Hides the grid and median lines behind labels. */}
         <Path d={buildRectanglesPath(labelBoxes)} fill={COLORS.inset} />
@@ -114,9 +116,10 @@ function PeersPlot({
 }
 
 export function PeersChart(props: PeersChartProps): ReactElement {
+  const height = useChartHeight(CHART_HEIGHT);
   return (
-    <ChartFrame testID="peers-chart" height={CHART_HEIGHT} summary={props.summary}>
-      {(width) => <PeersPlot {...props} width={width} />}
+    <ChartFrame testID="peers-chart" height={height} summary={props.summary}>
+      {(width) => <PeersPlot {...props} width={width} height={height} />}
     </ChartFrame>
   );
 }

@@ -6,6 +6,7 @@ const OUTLIER_DEVIATIONS = 7;
 /** The length of the band at either end of an axis that holds its outliers. */
 const OUTLIER_BAND_LENGTH = 40;
 const TICK_SPACING = 50;
+const MAXIMUM_TICK_COUNT = 7;
 
 interface OutlierBand {
   side: 'low' | 'high';
@@ -84,7 +85,9 @@ export function createPeerAxis(
       return value > high ? end : scale(value);
     },
     isOutlier: (value) => value < low || value > high,
-    ticks: scale.ticks(Math.abs(scaleEnd - scaleStart) / TICK_SPACING),
+    ticks: scale.ticks(
+      Math.min(Math.abs(scaleEnd - scaleStart) / TICK_SPACING, MAXIMUM_TICK_COUNT),
+    ),
     outlierBands,
   };
 }

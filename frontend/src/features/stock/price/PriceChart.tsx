@@ -6,6 +6,7 @@ import { ChartText } from '@/components/charts/Axes';
 import { LineChart, type LineChartGeometry } from '@/components/charts/LineChart';
 import { buildRectanglesPath, VALUE_AXIS_WIDTH } from '@/components/charts/plotGeometry';
 import type { TooltipContent } from '@/components/charts/Tooltip';
+import { useChartHeight } from '@/components/charts/useChartHeight';
 import { COLORS } from '@/constants/tokens';
 import { getDirectionTone } from '@/constants/tones';
 import { useFormat } from '@/hooks/useFormat';
@@ -37,6 +38,7 @@ export function PriceChart({
 }: PriceChartProps): ReactElement {
   const { t } = useTranslation('stockCharts');
   const { formatDate, formatLots, formatPercent, formatPrice } = useFormat();
+  const height = useChartHeight(CHART_HEIGHT);
   const dates = days.map(fromEpochDay);
   const footerHeight = VOLUME_HEIGHT + VOLUME_GAP + (marks.length > 0 ? MARK_BADGE_SIZE : 0);
 
@@ -91,7 +93,7 @@ export function PriceChart({
       values={closes}
       spacing={isThinned ? 'time' : 'index'}
       color={color}
-      height={CHART_HEIGHT}
+      height={height}
       footerHeight={footerHeight}
       baseline={startClose}
       summary={summary}

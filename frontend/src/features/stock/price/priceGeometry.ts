@@ -1,11 +1,14 @@
 import type { IsoDate, PriceMark } from '@sanwen/core';
-import { bisectLeft, max, sort } from 'd3-array';
-import type { Bounds, Point } from '@/components/charts/plotGeometry';
+import { bisectLeft, max, quantile, sort } from 'd3-array';
+import { type Bounds, clampNumber, type Point } from '@/components/charts/plotGeometry';
 
 export const MARK_BADGE_SIZE = 18;
 /** Narrower bars touch, because a gap under one point only blurs them. */
 const MINIMUM_SEPARATED_BAR_WIDTH = 3;
 const BAR_PADDING_RATIO = 0.15;
+/** A bar is clipped at this multiple of a busy day's volume, so that one spike cannot hide the rest. */
+const SPIKE_MULTIPLE = 2;
+const BUSY_DAY_QUANTILE = 0.98;
 /** Lower numbers get their badges first. */
 const MARK_PRIORITIES: Record<PriceMark['kind'], number> = {
   unexplained_jump: 0,
@@ -20,13 +23,15 @@ export function getVolumeBars(
   volumes: readonly number[],
   strip: Bounds,
 ): Bounds[] {
-  const peakVolume = Math.max(1, max(volumes) ?? 0);
+  const spikeLimit = (quantile(volumes, BUSY_DAY_QUANTILE) ?? 0) * SPIKE_MULTIPLE;
+  const fullHeightVolume = Math.max(1, Math.min(max(volumes) ?? 0, spikeLimit));
   return xPositions.map((x, index) => {
     const left = ((xPositions[index - 1] ?? strip.left) + x) / 2;
     const right = ((xPositions[index + 1] ?? strip.right) + x) / 2;
     const padding =
       right - left < MINIMUM_SEPARATED_BAR_WIDTH ? 0 : (right - left) * BAR_PADDING_RATIO;
-    const height = (Math.max(0, volumes[index] ?? 0) / peakVolume) * (strip.bottom - strip.top);
+    const height =
+      clampNumber((volumes[index] ?? 0) / fullHeightVolume, 0, 1) * (strip.bottom - strip.top);
     return {
       left: left + padding,
       right: right - padding,

@@ -5,6 +5,7 @@ import { Legend } from '@/components/charts/Legend';
 import { LineChart, type LineChartGeometry } from '@/components/charts/LineChart';
 import { buildLineShape } from '@/components/charts/lineGeometry';
 import { Column } from '@/components/Stack';
+import { useChartHeight } from '@/components/charts/useChartHeight';
 import { COLORS } from '@/constants/tokens';
 import { useFormat } from '@/hooks/useFormat';
 
@@ -37,6 +38,7 @@ export function IndicatorChart({
   ...chartProps
 }: IndicatorChartProps): ReactElement {
   const { formatDate, formatNumber } = useFormat();
+  const height = useChartHeight(CHART_HEIGHT);
   const tooltipSeries = [line, signalLine, histogram].filter((series) => series !== undefined);
   return (
     <Column gap="$sm">
@@ -44,7 +46,7 @@ export function IndicatorChart({
         {...chartProps}
         values={line.values}
         color={COLORS.accent}
-        height={CHART_HEIGHT}
+        height={height}
         hasArea={false}
         hasGlow={false}
         getTooltip={(index) => ({

@@ -13,6 +13,7 @@ import { ChartText, LevelLine } from '@/components/charts/Axes';
 import { LineChart, type LineChartGeometry } from '@/components/charts/LineChart';
 import { VALUE_AXIS_WIDTH } from '@/components/charts/plotGeometry';
 import type { TooltipContent } from '@/components/charts/Tooltip';
+import { useChartHeight } from '@/components/charts/useChartHeight';
 import { COLORS, SPACE } from '@/constants/tokens';
 import { useFormat } from '@/hooks/useFormat';
 import { getLabelCenterX } from './tenYearGeometry';
@@ -107,6 +108,7 @@ export function TenYearChart({
   const { formatDate, formatPercent, formatPrice } = useFormat();
   const { high, highDate, low, lowDate, startDate } = section;
   const { days, closes } = getPricePoints(price, startDate);
+  const height = useChartHeight(CHART_HEIGHT);
   const dates = days.map(fromEpochDay);
 
   function getTooltip(index: number): TooltipContent {
@@ -132,7 +134,7 @@ export function TenYearChart({
       spacing="time"
       color={COLORS.accent}
       strokeWidth={1.75}
-      height={CHART_HEIGHT}
+      height={height}
       headerHeight={LABEL_HEIGHT / 2}
       footerHeight={LABEL_HEIGHT + SPACE.xs}
       ticks={[]}

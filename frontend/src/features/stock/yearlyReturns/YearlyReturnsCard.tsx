@@ -3,16 +3,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/Card';
 import { Legend } from '@/components/charts/Legend';
-import { Notice } from '@/components/Notice';
 import { COLORS } from '@/constants/tokens';
 import { getDirectionTone } from '@/constants/tones';
 import { useFormat } from '@/hooks/useFormat';
 import { useTones } from '@/hooks/useTones';
 import { Headline } from '../Headline';
-import { addJumpMark, JumpNotice } from '../JumpNotice';
+import { addJumpMark } from '../JumpNotice';
 import type { SectionProps } from '../sectionTypes';
 import { usePriceTerms } from '../usePriceTerms';
 import { Working } from '../Working';
+import { YearlyNotices } from './YearlyNotices';
 import { YearlyTable } from './YearlyTable';
 
 export function YearlyReturnsCard({
@@ -25,14 +25,10 @@ export function YearlyReturnsCard({
   const { priceNoun, source, lastDate } = usePriceTerms(page);
   const tones = useTones();
 
-  const { years } = section;
-  const latestYear = years.at(-1);
+  const years = reverse(section.years);
+  const [latestYear] = years;
   const latestTotalPct = latestYear?.totalPct ?? null;
   const fullYears = years.filter((year) => !year.isYearToDate && year.priceChangePct !== null);
-  const yearWithoutStart = years.find((year) => year.priceChangePct === null);
-  const lastYearWithoutYield = years
-    .filter((year) => year.priceChangePct !== null && year.yieldPct === null)
-    .at(-1);
   const figures = {
     priceNoun,
     year: latestYear?.year,
@@ -50,7 +46,7 @@ export function YearlyReturnsCard({
         caption={t('yearlyReturns.caption', figures)}
       />
       <YearlyTable
-        years={reverse(years)}
+        years={years}
         partialYearLabel={t('yearlyReturns.partialYear', figures)}
         summary={t('yearlyReturns.summary', figures)}
       />
@@ -62,17 +58,11 @@ export function YearlyReturnsCard({
           { label: t('yearlyReturns.total'), color: COLORS.text, shape: 'triangle' },
         ]}
       />
-      {yearWithoutStart && (
-        <Notice text={t('yearlyReturns.noStartPrice', { year: yearWithoutStart.year })} />
-      )}
-      {lastYearWithoutYield && (
-        <Notice text={t('yearlyReturns.noDividendRecords', { year: lastYearWithoutYield.year })} />
-      )}
-      {years.some((year) => year.spansUnexplainedJump) && <JumpNotice scope="marked" />}
+      <YearlyNotices years={years} />
       <Working
         inputs={t('yearlyReturns.inputs', figures)}
         rule={t('yearlyReturns.rule', figures)}
-        period={t('period', { start: years[0]?.year, end: formatDate(lastDate) })}
+        period={t('period', { start: section.years[0]?.year, end: formatDate(lastDate) })}
         source={t('yearlyReturns.source', { source })}
       />
     </Card>
