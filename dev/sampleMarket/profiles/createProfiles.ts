@@ -1,6 +1,6 @@
 import { addDays } from '@sanwen/core';
 import type { MarketModel } from '../marketModel';
-import { getItem } from '../numbers';
+import { clampValue, getItem } from '../numbers';
 import { createRandom } from '../random';
 import { drawCompany, drawSecurity, listMinorKinds } from './inventedProfiles';
 import type { SecurityProfile } from './profile';
@@ -9,6 +9,8 @@ import { listWellKnownFunds } from './wellKnownFunds';
 import { listWellKnownStocks } from './wellKnownStocks';
 
 const NEW_LISTING_DAY_COUNT = 12;
+/** Over an invented security's whole history, so that a long one starts at a plausible price. */
+const MAX_LOG_GROWTH = 1.3;
 
 /** Returns `securityCount` profiles: the scenarios first, then well-known names, then invented. */
 export function createProfiles(
@@ -23,7 +25,9 @@ export function createProfiles(
     const historyDayCount = Math.min(drawnDayCount, model.days.length);
     const firstDate = getItem(model.days, -historyDayCount).date;
     const listedDate = addDays(firstDate, -random.drawInteger(0, profile.business ? 9000 : 2500));
-    return { ...profile, historyDayCount, listedDate };
+    const maxGrowth = MAX_LOG_GROWTH / -model.getYearOffset(firstDate);
+    const yearlyGrowth = clampValue(profile.yearlyGrowth, -maxGrowth, maxGrowth);
+    return { ...profile, historyDayCount, listedDate, yearlyGrowth };
   }
 
   const fixedProfiles = [

@@ -4,6 +4,7 @@ import { createRandom } from '../random';
 import { type BusinessQuarter, getFirstReportedYear } from './earnings';
 import type { Timeline } from './timeline';
 
+const MAX_COMPANY_YIELD = 0.09;
 const ANNOUNCEMENT_LEAD_DAYS = 30;
 const COMING_EX_DATE_LEAD_DAYS = 5;
 
@@ -14,14 +15,13 @@ export function listDividends(timeline: Timeline, quarters: BusinessQuarter[]): 
   const random = createRandom(code, 'dividends');
 
   function getYearlyAmount(exDate: IsoDate): number {
-    if (business) {
-      const priorQuarters = quarters.filter(({ year }) => year === getYear(exDate) - 1);
-      const priorIncome = sumValues(priorQuarters, (quarter) => quarter.netIncome);
-      return (business.payoutRatio * priorIncome * lastClose) / marketCap;
-    }
-    const day = model.days.findLast(({ date }) => date <= exDate) ?? getItem(model.days, 0);
-    const logPriceRatio = profile.beta * day.marketCycle + profile.yearlyGrowth * day.yearOffset;
-    return lastClose * Math.exp(logPriceRatio) * random.drawLogNormal(dividendYield, 0.08);
+    const price = estimatePrice(timeline, exDate);
+    if (!business) return price * random.drawLogNormal(dividendYield, 0.08);
+    const priorYear = getYear(exDate) - 1;
+    const priorQuarters = quarters.filter(({ year }) => year === priorYear);
+    const priorIncome = sumValues(priorQuarters, (quarter) => quarter.netIncome);
+    const payout = (business.payoutRatio * priorIncome * lastClose) / marketCap;
+    return Math.min(payout, MAX_COMPANY_YIELD * price);
   }
 
   return listExDates(timeline)
@@ -31,6 +31,13 @@ export function listDividends(timeline: Timeline, quarters: BusinessQuarter[]): 
       return { code, year: getYear(exDate), exDate, cashPerShare };
     })
     .filter((dividend) => dividend.cashPerShare > 0);
+}
+
+/** The adjusted price on `date` that the trend and the market explain. */
+function estimatePrice({ model, profile, getLogTrend }: Timeline, date: IsoDate): number {
+  const day = model.days.findLast((candidate) => candidate.date <= date) ?? getItem(model.days, 0);
+  const logTrendChange = getLogTrend(day.yearOffset) - getLogTrend(0);
+  return profile.lastClose * Math.exp(logTrendChange + profile.beta * day.marketCycle);
 }
 
 function listExDates(timeline: Timeline): IsoDate[] {

@@ -16,7 +16,9 @@ import { createProfiles } from '../../sampleMarket/profiles/createProfiles';
 import {
   calibrateValuation,
   simulatePeRatios,
+  simulateSecurity,
 } from '../../sampleMarket/simulation/simulateSecurity';
+import { createTimeline } from '../../sampleMarket/simulation/timeline';
 import { createTradingCalendar } from '../../sampleMarket/tradingCalendar';
 
 it.each([
@@ -51,6 +53,18 @@ it.each([
   const ratios = simulatePeRatios(model, calibrateValuation(model, profile!)).map((row) => row.pe!);
   expect(ratios.pop()).toBe(27);
   expect(ratios.filter((pe) => pe < 27).length / ratios.length).toBeCloseTo(0.82, 2);
+});
+
+it('keeps the fastest growers above NT$0.5 over a full-length history', () => {
+  const model = createMarketModel('2026-10-21');
+  const fastestGrowers = createProfiles(model, 2700, 5400)
+    .filter((profile) => profile.business && profile.historyDayCount)
+    .sort((first, second) => second.yearlyGrowth - first.yearlyGrowth)
+    .slice(0, 20);
+  const bars = fastestGrowers.flatMap(
+    (profile) => simulateSecurity(createTimeline(model, profile)).bars,
+  );
+  expect(bars.every((bar) => bar.low > 0.5)).toBe(true);
 });
 
 describe('the smallest market', () => {
