@@ -5,14 +5,14 @@ import { SAMPLE_CODES } from '../../dev/sampleMarket/profiles/scenarios';
 import { renderApp } from '../../frontend/test/native/renderApp';
 import { createMemoryTokenStore } from '../../frontend/test/support/memoryTokenStore';
 import { forkApi } from '../support/forkApi';
-import { SCREENS } from '../support/screens';
+import { SCREENS, STOCK_PAGE_END_TEXT } from '../support/screens';
 
 // The presets have no XMLHttpRequest, so requests go through axios's Node adapter.
 jest.mock('axios', () => jest.requireActual('axios/dist/node/axios.cjs'));
 
 const POLL_INTERVAL_MS = 100;
 const MAX_POLL_COUNT = 200;
-const CLEAN_RENDER = { hasExpectedText: true, errorMessages: [] };
+const CLEAN_RENDER = { hasExpectedText: true, hasErrorState: false, errorMessages: [] };
 const CHART_LAYOUT = { nativeEvent: { layout: { x: 0, y: 0, width: 324, height: 200 } } };
 
 let api: Awaited<ReturnType<typeof forkApi>>;
@@ -56,7 +56,11 @@ async function renderRoute(path: string, expectedText: string | RegExp, isSigned
     .map(([message]) => String(message))
     .filter((message) => !message.includes('not wrapped in act'));
   consoleError.mockRestore();
-  return { hasExpectedText: screen.queryAllByText(expectedText).length > 0, errorMessages };
+  return {
+    hasExpectedText: screen.queryAllByText(expectedText).length > 0,
+    hasErrorState: screen.queryByTestId('error-state') !== null,
+    errorMessages,
+  };
 }
 
 test.each(SCREENS)('renders $path without errors', async ({ path, expectedText, isSignedOut }) => {
@@ -66,7 +70,7 @@ test.each(SCREENS)('renders $path without errors', async ({ path, expectedText, 
 test.each(['lossMaker', 'bank', 'etf', 'emerging', 'delisted', 'newListing'] as const)(
   'renders the stock page of the sample %s without errors',
   async (kind) => {
-    expect(await renderRoute(`/stock/${SAMPLE_CODES[kind]}`, 'Read the full disclaimer')).toEqual(
+    expect(await renderRoute(`/stock/${SAMPLE_CODES[kind]}`, STOCK_PAGE_END_TEXT)).toEqual(
       CLEAN_RENDER,
     );
   },

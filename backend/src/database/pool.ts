@@ -13,6 +13,8 @@ export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: 10_000,
+    // A wrong row estimate can trigger JIT compilation, which takes longer than any query here.
+    options: '-c jit=off',
     types: typeParsers,
   });
   // An `error` event without a listener ends the process. A client emits one when its connection

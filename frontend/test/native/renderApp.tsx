@@ -1,11 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { renderRouter } from 'expo-router/testing-library';
+import { render } from '@testing-library/react-native';
+import { getMockContext } from 'expo-router/testing-library';
+import { ExpoRoot } from 'expo-router';
 import { createRuntime, RuntimeContext } from '@/services/runtime';
 import type { Services } from '@/services/services';
 import { serializeStoredValue } from '@/services/storage';
 import { createMemoryTokenStore } from '../support/memoryTokenStore';
 
-/** Renders the whole app at `initialUrl`, past the first-launch disclaimer. */
+/**
+ * Renders the whole app at `initialUrl`, past the first-launch disclaimer. It avoids `renderRouter`,
+ * whose fake timers would keep real requests from completing.
+ */
 export async function renderApp(
   initialUrl: string,
   services: Partial<Services> & Pick<Services, 'apiBaseUrl'>,
@@ -13,10 +18,9 @@ export async function renderApp(
   await AsyncStorage.clear();
   await AsyncStorage.setItem('preferences', serializeStoredValue({ hasAcceptedDisclaimer: true }));
   const runtime = createRuntime({ tokenStore: createMemoryTokenStore(), ...services } as Services);
-  renderRouter('./frontend/src/app', {
-    initialUrl,
-    wrapper: ({ children }) => <RuntimeContext value={runtime}>{children}</RuntimeContext>,
-  });
-  // renderRouter installs fake timers, under which no request would complete.
-  jest.useRealTimers();
+  render(
+    <RuntimeContext value={runtime}>
+      <ExpoRoot context={getMockContext('./frontend/src/app')} location={initialUrl} />
+    </RuntimeContext>,
+  );
 }
