@@ -1,4 +1,5 @@
 import { accountEndpoints, type SignInIntent, type SignInMethod } from '@sanwen/core';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
@@ -7,7 +8,6 @@ import { Column, Row } from '@/components/Stack';
 import { showToast } from '@/components/Toast';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useResource } from '@/hooks/useResource';
-import { useSession } from '@/hooks/useSession';
 import { useRuntime } from '@/services/runtime';
 import { AppleButton } from './AppleButton';
 import { useBrowserAuthenticator } from './browserAuthenticator';
@@ -21,9 +21,8 @@ interface ActionProps {
 
 export function SignInButtons(): ReactElement {
   const { t } = useTranslation('accounts');
-  const { extraSignInOptions } = useRuntime().services;
+  const { services, session } = useRuntime();
   const authenticator = useBrowserAuthenticator();
-  const startSession = useSession((state) => state.startSession);
   const isOffline = useIsOffline();
   const methods = useResource(accountEndpoints.listSignInMethods).data?.methods;
   const { pendingAction, runAction } = useActionRunner((message) =>
@@ -38,10 +37,14 @@ export function SignInButtons(): ReactElement {
     };
   }
 
-  function getBrowserActionProps(method: SignInMethod, intent: SignInIntent): ActionProps {
-    return getActionProps(`${method} ${intent}`, () =>
-      authenticator.authenticateUser(method, intent),
-    );
+  async function signIn(method: SignInMethod, intent: SignInIntent): Promise<void> {
+    const isSignedIn = await authenticator.authenticateUser(method, intent);
+    if (isSignedIn && method === 'passkey' && !session.getState().account?.email) {
+      showToast({
+        message: t('signIn.emailReminder'),
+        action: { label: t('signIn.addEmail'), onPress: () => router.push('/contact-email') },
+      });
+    }
   }
 
   return (
@@ -50,17 +53,21 @@ export function SignInButtons(): ReactElement {
       <Button
         icon="key"
         label={t('signIn.passkey')}
-        {...getBrowserActionProps('passkey', 'sign_in')}
+        {...getActionProps('passkey', () => signIn('passkey', 'sign_in'))}
       />
-      {methods?.includes('apple') && <AppleButton {...getBrowserActionProps('apple', 'sign_in')} />}
-      {extraSignInOptions && (
+      {methods?.includes('apple') && (
+        <AppleButton {...getActionProps('apple', () => signIn('apple', 'sign_in'))} />
+      )}
+      {services.extraSignInOptions && (
         <Row gap="$sm" flexWrap="wrap">
-          {extraSignInOptions.map(({ label, requestToken }) => (
+          {services.extraSignInOptions.map(({ label, requestToken }) => (
             <Column key={label} flexGrow={1}>
               <Button
                 variant="neutral"
                 label={label}
-                {...getActionProps(label, () => requestToken().then(startSession))}
+                {...getActionProps(label, () =>
+                  requestToken().then(session.getState().startSession),
+                )}
               />
             </Column>
           ))}
@@ -69,7 +76,7 @@ export function SignInButtons(): ReactElement {
       <Button
         variant="link"
         label={t('signIn.recover')}
-        {...getBrowserActionProps('passkey', 'recover')}
+        {...getActionProps('recover', () => signIn('passkey', 'recover'))}
       />
     </Column>
   );

@@ -7,6 +7,7 @@ import { StackScreen } from '@/components/screen/StackScreen';
 import { Column } from '@/components/Stack';
 import { showToast } from '@/components/Toast';
 import { AccountGate } from '@/features/accounts/AccountGate';
+import { ConfirmationSheet } from '@/features/accounts/ConfirmationSheet';
 import { PushSettings } from '@/features/push/PushSettings';
 import { useIsSignedIn, useSession } from '@/hooks/useSession';
 import { AccountCard } from './AccountCard';
@@ -16,7 +17,7 @@ import { DisplayCard } from './DisplayCard';
 function AccountActionsCard(): ReactElement {
   const { t } = useTranslation('settings');
   const signOut = useSession((state) => state.signOut);
-  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+  const [openSheet, setOpenSheet] = useState<'signOut' | 'deletion'>();
   return (
     <Card>
       <Column marginVertical={-6}>
@@ -24,19 +25,25 @@ function AccountActionsCard(): ReactElement {
           icon="signOut"
           tone="neutral"
           title={t('signOut.action')}
-          detail={t('signOut.detail')}
-          onPress={() => void signOut().then(() => showToast({ message: t('signOut.done') }))}
+          onPress={() => setOpenSheet('signOut')}
         />
         <ListRow
           icon="trash"
           tone="amber"
           title={t('deletion.action')}
-          onPress={() => setIsConfirmingDeletion(true)}
+          onPress={() => setOpenSheet('deletion')}
         />
       </Column>
-      {isConfirmingDeletion && (
-        <DeleteAccountSheet onClose={() => setIsConfirmingDeletion(false)} />
+      {openSheet === 'signOut' && (
+        <ConfirmationSheet
+          title={t('signOut.title')}
+          detail={t('signOut.detail')}
+          confirmLabel={t('signOut.action')}
+          onConfirm={() => signOut().then(() => showToast({ message: t('signOut.done') }))}
+          onClose={() => setOpenSheet(undefined)}
+        />
       )}
+      {openSheet === 'deletion' && <DeleteAccountSheet onClose={() => setOpenSheet(undefined)} />}
     </Card>
   );
 }

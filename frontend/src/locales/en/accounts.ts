@@ -6,6 +6,8 @@ export const accounts = {
     recover: 'Lost your passkey?',
     consent: 'By continuing you accept:',
     offline: 'Connect to the internet to sign in.',
+    emailReminder: 'Add an e-mail in case you lose your passkey.',
+    addEmail: 'Add',
   },
   signedOut: {
     title: 'You’re not signed in',

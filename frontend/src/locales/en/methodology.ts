@@ -17,7 +17,7 @@ import { formatNumber } from '@/utils/numberFormat';
 
 export const methodology = {
   title: 'How figures are computed',
-  subtitle: 'Every rule, and where the data comes from',
+  subtitle: 'Every rule and data source',
   tabs: { verdicts: 'Verdicts', figures: 'Figures', sources: 'Sources' },
   titles: {
     prices: 'Prices',

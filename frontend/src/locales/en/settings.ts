@@ -24,7 +24,13 @@ export const settings = {
     reduceMotionDetail: 'Stops the light on charts',
     reducedBySystem: 'Turned on in your phone’s settings',
   },
-  signOut: { action: 'Sign out', detail: 'Clears your data from this phone', done: 'Signed out' },
+  signOut: {
+    action: 'Sign out',
+    title: 'Sign out?',
+    detail:
+      'Your watchlist and saved stock pages are removed from this phone. Your account keeps the watchlist for when you sign in again.',
+    done: 'Signed out',
+  },
   deletion: {
     action: 'Delete account',
     title: 'Delete your account?',

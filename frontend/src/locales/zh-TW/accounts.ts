@@ -9,6 +9,8 @@ export const accounts: Translations<typeof english> = {
     recover: '通行密鑰遺失了？',
     consent: '繼續即表示你同意',
     offline: '請連上網路後再登入。',
+    emailReminder: '設定聯絡信箱，通行密鑰遺失也能找回帳號。',
+    addEmail: '設定',
   },
   signedOut: { title: '尚未登入', detail: '登入後可查看個股、建立自選股並接收通知。' },
   email: {

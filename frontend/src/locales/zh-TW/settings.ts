@@ -26,7 +26,12 @@ export const settings: Translations<typeof english> = {
     reduceMotionDetail: '關閉圖表上的流光',
     reducedBySystem: '已在手機的系統設定中開啟',
   },
-  signOut: { action: '登出', detail: '並清除這支手機上的個人資料', done: '已登出' },
+  signOut: {
+    action: '登出',
+    title: '要登出嗎？',
+    detail: '這支手機上的自選股與離線個股頁會清除。自選股仍保留在帳號中，再次登入就會回來。',
+    done: '已登出',
+  },
   deletion: {
     action: '刪除帳號',
     title: '要刪除帳號嗎？',
