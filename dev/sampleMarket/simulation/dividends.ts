@@ -10,7 +10,7 @@ const COMING_EX_DATE_LEAD_DAYS = 5;
 
 /** Companies pay a share of last year's profit; funds pay a share of their price. */
 export function listDividends(timeline: Timeline, quarters: BusinessQuarter[]): Dividend[] {
-  const { model, profile } = timeline;
+  const { profile } = timeline;
   const { code, business, lastClose, marketCap, dividendsPerYear, dividendYield = 0 } = profile;
   const random = createRandom(code, 'dividends');
 
