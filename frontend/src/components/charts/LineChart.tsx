@@ -1,4 +1,5 @@
 import type { IsoDate } from '@sanwen/core';
+import { max } from 'd3-array';
 import type { ReactElement, ReactNode } from 'react';
 import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 import { formatNumber } from '@/utils/numberFormat';
@@ -6,10 +7,18 @@ import { DateAxis, LevelLine, RingMarker, ValueAxis } from './Axes';
 import { ChartFrame } from './ChartFrame';
 import { buildLineShape, type DateSpacing, getDatePositions, type LineShape } from './lineGeometry';
 import { LineGlow } from './LineGlow';
-import { type Bounds, createValueScale, getPlotBounds, type ValueScale } from './plotGeometry';
+import {
+  type Bounds,
+  createValueScale,
+  getPlotBounds,
+  getValueTickCount,
+  type ValueScale,
+} from './plotGeometry';
 import { Scrubber } from './Scrubber';
 import type { TooltipContent } from './Tooltip';
 import { useSvgId } from './useSvgId';
+
+const MAXIMUM_TICK_DIGITS = 3;
 
 export interface LineChartGeometry {
   plot: Bounds;
@@ -46,8 +55,10 @@ interface LineChartProps {
   testID?: string;
 }
 
-function formatPlainTick(value: number): string {
-  return formatNumber(value, { maxDigits: 3 });
+/** Gives all `ticks` the same number of decimals: 26.5 and 27.0. */
+function createTickFormat(ticks: readonly number[]): (value: number) => string {
+  const digits = max(ticks, (tick) => String(tick).split('.')[1]?.length) ?? 0;
+  return (value) => formatNumber(value, { digits: Math.min(digits, MAXIMUM_TICK_DIGITS) });
 }
 
 function LinePlot({ width, ...props }: LineChartProps & { width: number }): ReactElement {
@@ -59,6 +70,7 @@ function LinePlot({ width, ...props }: LineChartProps & { width: number }): Reac
     [...values, ...(props.domainValues ?? []), baseline ?? null],
     plot,
   );
+  const ticks = props.ticks ?? yScale.ticks(getValueTickCount(plot));
   const shape = buildLineShape(xPositions, values, yScale);
   const geometry = { plot, xPositions, yScale, shape };
   const lastPoint = shape.points.at(-1);
@@ -74,8 +86,8 @@ function LinePlot({ width, ...props }: LineChartProps & { width: number }): Reac
         <ValueAxis
           plot={plot}
           yScale={yScale}
-          ticks={props.ticks}
-          formatTick={props.formatTick ?? formatPlainTick}
+          ticks={ticks}
+          formatTick={props.formatTick ?? createTickFormat(ticks)}
         />
         <DateAxis dates={dates} xPositions={xPositions} chartHeight={height} />
         {props.renderUnderlay?.(geometry)}

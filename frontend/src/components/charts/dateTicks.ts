@@ -11,7 +11,7 @@ export interface DateTick {
 const PREFIX_LENGTHS: Record<DateTickUnit, number> = { year: 4, month: 7, day: 10 };
 const MINIMUM_GAPS: Record<DateTickUnit, number> = { year: 44, month: 42, day: 60 };
 /** Half the width of a label, which is centred on its tick. */
-const EDGE_MARGIN = 18;
+const EDGE_MARGIN = 20;
 
 function chooseUnit(dates: readonly IsoDate[]): DateTickUnit {
   const dayCount = (Date.parse(dates.at(-1) ?? '') - Date.parse(dates[0] ?? '')) / DAY_MS;

@@ -20,9 +20,10 @@ export const stockCharts = {
     partial: 'less than {{range}}',
     high: { close: 'Highest close', average: 'Highest avg.' },
     low: { close: 'Lowest close', average: 'Lowest avg.' },
+    singleDay: 'Only one trading day is on record',
     sinceStart: 'Since start',
     volumeAxis: 'Vol.',
-    volume: 'Lots',
+    volume: 'Lots traded',
     meanVolume: 'Lots a day',
     markKinds: {
       split: 'Split',
@@ -65,7 +66,7 @@ export const stockCharts = {
     },
     rangeSoFar: 'Its low and high so far',
     legend:
-      'The line is the last {{dayCount}} trading days. Percentages are each level’s distance from the {{priceNoun}}.',
+      'The line is the latest {{dayCount}}-day path. Percentages are each level’s distance from the {{priceNoun}}.',
     summary:
       'Price levels on one scale around the {{priceNoun}} of {{close}}: {{higherCount}} above it and {{lowerCount}} below it. Each is listed next.',
     inputs: 'The {{priceNoun}} of {{close}}, and each day’s adjusted high, low and {{priceNoun}}.',

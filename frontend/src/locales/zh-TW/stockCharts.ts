@@ -22,6 +22,7 @@ export const stockCharts: Translations<typeof english> = {
     partial: '未滿{{range}}',
     high: { close: '最高收盤', average: '最高均價' },
     low: { close: '最低收盤', average: '最低均價' },
+    singleDay: '目前只有一個交易日的紀錄',
     sinceStart: '累計漲跌',
     volumeAxis: '成交量',
     volume: '成交張數',
@@ -89,7 +90,7 @@ export const stockCharts: Translations<typeof english> = {
   },
   yearlyReturns: {
     caption: '{{year}} 年至 {{day}} 的含息報酬率',
-    partialYear: '未滿年',
+    partialYear: '至{{day}}',
     total: '含息報酬',
     price: '股價漲跌',
     dividend: '現金股利',
@@ -98,7 +99,7 @@ export const stockCharts: Translations<typeof english> = {
     fall: '股價下跌',
     restatedDividend:
       '股利為當時配發的金額。其後股數有變動，{{year}} 年的 {{paid}} 元相當於現在的每股 {{adjusted}} 元。',
-    noStartPrice: '{{year}} 年沒有前一年的股價紀錄，因此沒有報酬率。',
+    noStartPrice: '{{year}} 年缺前一年股價，無法計算報酬率。',
     noDividendRecords: '{{year}} 年及更早無股利紀錄，只列股價漲跌。',
     summary:
       '各年度股價漲跌與現金殖利率的堆疊長條圖。完整年度中，股價上漲 {{riseCount}} 年、下跌 {{fallCount}} 年。{{year}} 年至 {{day}} 的含息報酬率為 {{total}}。',

@@ -44,6 +44,7 @@ export function PriceCard({ page, section, title }: SectionProps<'price'>): Reac
   const [firstDailyDay = 0] = section.daily.dayDeltas;
   const marks = section.marks.filter((mark) => mark.date > startDate);
   const [lowestClose = null, highestClose = null] = extent(points.closes);
+  const isSingleDay = changePct === null;
   const tone = getDirectionTone(changePct);
   const figures = {
     period: formatPeriod(startDate),
@@ -64,9 +65,9 @@ export function PriceCard({ page, section, title }: SectionProps<'price'>): Reac
       }
     >
       <Headline
-        figure={addJumpMark(figures.change, spansUnexplainedJump)}
+        figure={isSingleDay ? figures.end : addJumpMark(figures.change, spansUnexplainedJump)}
         tone={tone}
-        caption={figures.period}
+        caption={isSingleDay ? t('price.singleDay') : figures.period}
         accessory={
           <Column>
             <Extreme label={t(`price.high.${priceKind}`)} price={figures.high} />

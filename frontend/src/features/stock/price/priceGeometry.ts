@@ -5,6 +5,7 @@ import { type Bounds, clampNumber, type Point } from '@/components/charts/plotGe
 export const MARK_BADGE_SIZE = 18;
 /** Narrower bars touch, because a gap under one point only blurs them. */
 const MINIMUM_SEPARATED_BAR_WIDTH = 3;
+const MAXIMUM_BAR_REACH = 16;
 const BAR_PADDING_RATIO = 0.15;
 /** A bar is clipped at this multiple of a busy day's volume, so that one spike cannot hide the rest. */
 const SPIKE_MULTIPLE = 2;
@@ -26,8 +27,8 @@ export function getVolumeBars(
   const spikeLimit = (quantile(volumes, BUSY_DAY_QUANTILE) ?? 0) * SPIKE_MULTIPLE;
   const fullHeightVolume = Math.max(1, Math.min(max(volumes) ?? 0, spikeLimit));
   return xPositions.map((x, index) => {
-    const left = ((xPositions[index - 1] ?? strip.left) + x) / 2;
-    const right = ((xPositions[index + 1] ?? strip.right) + x) / 2;
+    const left = Math.max(((xPositions[index - 1] ?? strip.left) + x) / 2, x - MAXIMUM_BAR_REACH);
+    const right = Math.min(((xPositions[index + 1] ?? strip.right) + x) / 2, x + MAXIMUM_BAR_REACH);
     const padding =
       right - left < MINIMUM_SEPARATED_BAR_WIDTH ? 0 : (right - left) * BAR_PADDING_RATIO;
     const height =
