@@ -82,6 +82,23 @@ test.describe('signed in', () => {
     });
   }
 
+  test('Rankings unlocks when the store approves a pending purchase', async ({
+    page,
+    updateStoreCustomer,
+  }) => {
+    await updateStoreCustomer({ orderOutcome: 'pending' });
+    await page.goto('/rankings');
+    await page.getByRole('tab', { name: 'Pro lists' }).click();
+    await page.getByRole('button', { name: 'Upgrade to Pro' }).click();
+    await startPurchase(page, 'pro');
+    await expect(page.getByTestId('purchase-progress')).toContainText('Waiting for the store');
+    await page.getByRole('button', { name: 'Back' }).click();
+    await expect(page.getByText('Confirming your purchase…')).toBeVisible();
+    const proListsResponse = page.waitForResponse(/\/rankings\/pro/);
+    await updateStoreCustomer({ event: 'approve' });
+    expect((await proListsResponse).status()).toBe(200);
+  });
+
   test('an undelivered receipt is sent again after a restart', async ({ page }) => {
     await page.route(VERIFY_URL, (route) => route.abort());
     await startPurchase(page, 'pro');

@@ -17,7 +17,7 @@ export const plans: Translations<typeof english> = {
   perMonth: '每月',
   taglines: {
     plus: '每天查看 {{limit}} 檔\n個股頁全部解鎖',
-    pro: '不限檔數，全部解鎖\n再加四張 Pro 榜單',
+    pro: '不限檔數，全部解鎖\n再加四份 Pro 排行',
   },
   offerActions: { subscribe: '訂閱 {{plan}}', upgrade: '升級 {{plan}}', downgrade: '改用此方案' },
   offerNotes: {
@@ -62,7 +62,7 @@ export const plans: Translations<typeof english> = {
     verdicts: { title: '三問解答', detail: '含股價、股利與營收圖表' },
     tools: { title: '大盤與工具', detail: '資金流向、自選股、存股試算、行事曆' },
     paidSections: { title: '技術指標與同業比較', detail: 'RSI、KD、MACD 與同業圖' },
-    proLists: { title: '四張 Pro 榜單', detail: '本益比百分位高低、財務健檢、外資買超' },
+    proLists: { title: '四份 Pro 排行', detail: '本益比百分位高低、財務健檢、外資買超' },
   },
   renewalTerms:
     'Plus 與 Pro 為月費訂閱，由你的 App Store 或 Google Play 帳號扣款。除非在當期結束至少 24 小時前於商店取消，否則將自動續訂。升級立即生效，改用 Plus 則於下次續訂時生效。刪除 App 或帳號不會取消訂閱。',
