@@ -15,7 +15,9 @@ describe('daily summaries', () => {
   beforeEach(async () => {
     database = await createScratchDatabase();
     const flows = [17, 18, 19, 20, 21].map((foreign) => ({ foreign }));
-    await writeTestMarket(database.pool, [{ code: '2330', flows }]);
+    await writeTestMarket(database.pool, [
+      { code: '2330', flows, closes: [98, 99, 100, 100, 103, 101, 104] },
+    ]);
   });
 
   afterEach(() => database.drop());
@@ -28,17 +30,24 @@ describe('daily summaries', () => {
     });
   });
 
-  it('links the adjacent published days', async () => {
-    await publishDates('2026-08-17', '2026-08-19', '2026-08-21');
-    expect(await readSummary(database.pool, '2026-08-19')).toMatchObject({
-      previousDate: '2026-08-17',
-      nextDate: '2026-08-21',
+  it('links the adjacent days', async () => {
+    await publishDates('2026-08-14', '2026-08-17', '2026-08-18');
+    expect(await readSummary(database.pool, '2026-08-17')).toMatchObject({
+      previousDate: '2026-08-14',
+      nextDate: '2026-08-18',
     });
   });
 
-  it('refuses a day that was not published', async () => {
+  it('gives a skipped day the summary that publishing it would give', async () => {
     await publishDates('2026-08-21');
-    await expect(readSummary(database.pool, '2026-08-20')).rejects.toMatchObject({
+    const skippedDaySummary = await readSummary(database.pool, '2026-08-19');
+    await publishDates('2026-08-19', '2026-08-20');
+    expect(skippedDaySummary).toEqual(await readSummary(database.pool, '2026-08-19'));
+  });
+
+  it('refuses a day without a summary', async () => {
+    await publishDates('2026-08-21');
+    await expect(readSummary(database.pool, '2026-08-17')).rejects.toMatchObject({
       code: 'not_found',
     });
   });

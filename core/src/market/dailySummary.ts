@@ -1,6 +1,10 @@
 import { sum } from 'd3-array';
 import type { EditionStamp } from '../api/commonSchemas';
+import type { IsoDate } from '../dates';
+import { truncateMarket } from '../stocks/asOf';
+import { fromEpochDay } from '../stocks/epochDays';
 import { mapInvestors } from '../stocks/institutions/dailyFlows';
+import type { MarketContext } from '../stocks/marketContext';
 import type { Investor } from '../stocks/thresholds';
 import type { RankingFilters } from './filters';
 import { buildIndustryFlows, pickTopIndustries } from './industryFlows';
@@ -11,6 +15,7 @@ import type { DailySummary, FlowRow, MarketDayFigures, NewStreaks } from './repl
 
 const TOP_INDUSTRY_COUNT = 3;
 const TOP_STOCK_COUNT = 5;
+const MAX_SKIPPED_DAY_COUNT = 3;
 
 /** ETFs are excluded because dealers' hedging in them would otherwise fill both lists. */
 export const SUMMARY_RANKING_FILTERS = {
@@ -19,6 +24,19 @@ export const SUMMARY_RANKING_FILTERS = {
   metric: 'amount',
   etfs: 'exclude',
 } as const satisfies Omit<RankingFilters, 'type'>;
+
+/**
+ * Returns the market as of each recent trading day between `previousAsOf` and `market.asOf`, so
+ * that a first publication or a missed night leaves no gap in the summaries.
+ */
+export function listSkippedMarketDays(
+  market: MarketContext,
+  previousAsOf: IsoDate | undefined,
+): MarketContext[] {
+  return Array.from(market.tradingDays.subarray(-MAX_SKIPPED_DAY_COUNT - 1, -1), fromEpochDay)
+    .filter((date) => previousAsOf === undefined || date > previousAsOf)
+    .map((date) => truncateMarket(market, date));
+}
 
 function listNewStreakRows(stocks: MarketStock[], investor: Investor, sign: 1 | -1): FlowRow[] {
   const rows = stocks.flatMap(({ quote, activity }) => {

@@ -1,13 +1,17 @@
 import { bisectRight, sum } from 'd3-array';
 import type { Market, SecurityKind } from '../history';
+import { truncateHistory } from '../stocks/asOf';
 import {
+  alignFlows,
   computeFlowStreak,
   type DailyFlows,
   mapInvestors,
 } from '../stocks/institutions/dailyFlows';
-import { roundFigure } from '../stocks/numbers';
+import type { MarketContext } from '../stocks/marketContext';
+import { computeChangePct, getLastValue, roundFigure, toFigure } from '../stocks/numbers';
+import { computeMarketCap, computeReferencePrice } from '../stocks/prices/adjustment';
 import type { StockSnapshot } from '../stocks/snapshot';
-import type { BarColumns } from '../stocks/stockHistory';
+import type { BarColumns, StockHistory } from '../stocks/stockHistory';
 import { type InvestorFilter, MARKET_WINDOWS, type MarketWindow } from './filters';
 import type { FlowRow, RankingRow, StockQuote } from './replies';
 
@@ -76,27 +80,49 @@ export function computeActivity(
   };
 }
 
-/** Returns null for a delisted, emerging or never-traded security. `bars` are unadjusted. */
-export function toMarketStock(snapshot: StockSnapshot, bars: BarColumns): MarketStock | null {
+function toUnassessedStock(history: StockHistory, dailyFlows: DailyFlows): MarketStock {
+  const { code, name, nameEn, market, kind, industry } = history.security;
+  const { days, closes } = history.bars;
+  const close = getLastValue(closes);
+  const hasTraded = getLastValue(days) === getLastValue(dailyFlows.days);
+  const referencePrice = hasTraded ? computeReferencePrice(history, days.length - 1) : NaN;
+  const changePct = toFigure(computeChangePct(close, referencePrice));
+  return {
+    quote: { code, name, nameEn, close: toFigure(close), changePct },
+    market,
+    kind,
+    industry,
+    marketCap: computeMarketCap(history),
+    activity: computeActivity(dailyFlows, history.bars),
+    valuation: null,
+    health: null,
+  };
+}
+
+/** Returns null for a delisted, emerging or never-traded security. */
+export function toMarketStock(history: StockHistory, snapshot: StockSnapshot): MarketStock | null {
   const { header, page, dailyFlows } = snapshot;
   if (!dailyFlows) return null;
-  const { code, name, nameEn, close, healthPassed } = header;
   const hasLongPeHistory = page.valuation.isAvailable && !page.valuation.isShortHistory;
-  const changePct = header.closeDate === header.asOf ? header.changePct : null;
   return {
-    quote: { code, name, nameEn, close, changePct },
-    market: header.market,
-    kind: header.kind,
-    industry: header.industry,
-    marketCap: snapshot.marketCap,
-    activity: computeActivity(dailyFlows, bars),
+    ...toUnassessedStock(history, dailyFlows),
     valuation:
       hasLongPeHistory && page.pePercentile !== null
         ? { pe: snapshot.pe, percentile: page.pePercentile }
         : null,
     health:
-      header.verdicts.health !== null && healthPassed !== null
-        ? { passedCount: healthPassed, roe: snapshot.roePct }
+      header.verdicts.health !== null && header.healthPassed !== null
+        ? { passedCount: header.healthPassed, roe: snapshot.roePct }
         : null,
   };
+}
+
+/** Like `toMarketStock`, as of `earlierMarket.asOf` and without valuation or health. */
+export function toEarlierMarketStock(
+  history: StockHistory,
+  earlierMarket: MarketContext,
+): MarketStock | null {
+  const earlierHistory = truncateHistory(history, earlierMarket.asOf);
+  const dailyFlows = alignFlows(earlierHistory, earlierMarket);
+  return dailyFlows && toUnassessedStock(earlierHistory, dailyFlows);
 }
