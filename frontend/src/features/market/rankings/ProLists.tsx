@@ -11,6 +11,7 @@ import { COLORS } from '@/constants/tokens';
 import { useResource } from '@/hooks/useResource';
 import { StockList } from '../shared/StockList';
 import { useRetainedResource } from '../shared/useRetainedResource';
+import { LockedProLists } from './LockedProLists';
 import { ProListStockRow } from './ProListStockRow';
 import { RankingsHeading } from './RankingsHeading';
 import { useProListRows } from './useProListRows';
@@ -22,6 +23,10 @@ export function ProLists(): ReactElement {
     useResource(marketEndpoints.getProList, { query: { list: selectedList } }),
   );
   const { rows, hasNextPage, nextPageError, loadNextPage } = useProListRows(resource);
+  // The plan can expire before the device's copy of the account shows it.
+  if (resource.error?.code === 'upgrade_required')
+    return <LockedProLists isConfirmingPurchase={false} />;
+
   const list = resource.data?.list ?? selectedList;
   const firstValue = rows[0]?.value ?? 0;
   return (
