@@ -21,7 +21,8 @@ import { createShutdownSignal } from './shutdownSignal';
 async function runAndReport(
   startRun: (services: IngestServices) => Promise<IngestRunSummary>,
 ): Promise<void> {
-  const ingest = createIngestOptions(parseInput(ingestSettingsSchema, process.env, 'environment'));
+  const setVariables = Object.fromEntries(Object.entries(process.env).filter(([, value]) => value));
+  const ingest = createIngestOptions(parseInput(ingestSettingsSchema, setVariables, 'environment'));
   await runWithDatabase(async (pool) => {
     const run = await runWithProgress((onProgress) =>
       startRun({ pool, clock: systemClock, ingest, onProgress, signal: createShutdownSignal() }),

@@ -169,7 +169,7 @@ describe.runIf(hasSharedData('recordings') && hasSharedData('market'))('recordin
   });
 
   test("declared dividends agree with the archive's undated ones", async () => {
-    // The rest pay several times a year, which the archive sums.
+    // A row is one resolution, whereas the archive sums those of a year.
     expect(
       await measureAgreement(/^t05st09/, 'dividends', ['code', 'year', 'ex_date']),
     ).toBeGreaterThan(0.9);

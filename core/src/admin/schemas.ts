@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { isoDateSchema } from '../dates';
 import { MARKETS } from '../history';
 
-export const FIRST_BACKFILL_DATE = '2005-01-01';
+const FIRST_BACKFILL_DATE = '2005-01-01';
 
 const SOURCE_FAILURES = [
   'not_published',

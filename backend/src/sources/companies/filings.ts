@@ -52,7 +52,8 @@ function readThousands(fact: Fact): number {
 }
 
 function parseFiling(body: Buffer): ParsedReply<Filing> {
-  const html = decodeReply(body);
+  // Every fact read here is ASCII, so only a reply that is no filing needs real decoding.
+  const html = body.includes('tifrs-notes:') ? body.toString('latin1') : decodeReply(body);
   const code = getHeaderFact(html, 'CompanyID', /^\w{4,10}$/);
   const year = getHeaderFact(html, 'Year', /^20\d{2}$/);
   const quarter = getHeaderFact(html, 'Quarter', /^[1-4]$/);
