@@ -6,7 +6,9 @@ import { renderApp } from './renderApp';
 beforeEach(async () => {
   axios.defaults.adapter = () => Promise.reject(new AxiosError('Network Error'));
   await renderApp('/calculator', { apiBaseUrl: 'http://localhost' });
-  fireEvent.changeText(await screen.findByLabelText('Target monthly income'), '23,000');
+  // Flushes the session restore, after which the first screen mounts.
+  await act(async () => undefined);
+  fireEvent.changeText(screen.getByLabelText('Target monthly income'), '23,000');
   fireEvent.changeText(screen.getByLabelText('Annual cash dividend per share'), '2.3');
 });
 

@@ -16,7 +16,9 @@ beforeEach(() => {
 
 it('says that a build without Billing cannot make purchases, and offers no store action', async () => {
   await renderApp('/plans', { apiBaseUrl: API_BASE_URL });
-  expect(await screen.findByText('This build can’t make purchases')).toBeOnTheScreen();
+  // Flushes the session restore, after which the first screen mounts.
+  await act(async () => undefined);
+  expect(screen.getByText('This build can’t make purchases')).toBeOnTheScreen();
   expect(screen.queryAllByRole('button', { name: /Get|subscri|Restore/ })).toEqual([]);
 });
 
