@@ -119,7 +119,7 @@ test('after sign-in, Home offers the stock that the user asked for', async ({ pa
   await getButton(page, 'Sign in').click();
   await getButton(page, 'Test Pro').click();
   await expectSignedInOnHome(page);
-  await page.getByTestId('requested-stock').getByRole('button').first().click();
+  await getButton(page, /^Open 2330/).click();
 
   await expect(page).toHaveURL('/stock/2330');
 });

@@ -222,7 +222,12 @@ input {
   text-align: start;
 }
 
-code {
+summary {
+  padding-block: 13px;
+  cursor: pointer;
+}
+
+details {
   color: var(--muted);
   font-size: 0.75rem;
   overflow-wrap: anywhere;

@@ -24,7 +24,7 @@ export const ACCOUNT_ERROR_STATUSES = {
   email_not_sent: 500,
 } as const;
 
-const newSessionSchema = z.object({ token: z.string(), account: accountSchema });
+const newSessionSchema = z.object({ token: z.string() });
 const attemptSchema = z.object({ attemptToken: randomTokenSchema });
 const appRedirectSchema = z.object({ redirectUrl: z.string() });
 

@@ -61,6 +61,7 @@ export const PAGE_TEXT = {
   returnToApp: ['返回 App', 'Return to app'],
 
   errorTitle: ['目前無法登入', 'We can’t sign you in'],
+  errorDetails: ['技術細節', 'Technical details'],
 } satisfies Record<string, Translation>;
 
 /** Keyed by the API's error code, or by a code of public/signIn.js. */

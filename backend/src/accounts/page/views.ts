@@ -143,6 +143,11 @@ export function renderRedirectView(redirectUrl: string): string {
 export function renderErrorView({ code, message }: ApiError): string {
   const body =
     PAGE_ERRORS[code === 'sign_in_expired' || code === 'rate_limited' ? code : 'invalid_link'];
-  const controls = [htmlEscape`<code lang="en">${message}</code>`];
+  const controls = [
+    `<details>
+      <summary>${renderText(TEXT.errorDetails)}</summary>
+      <code lang="en">${htmlEscape(message)}</code>
+    </details>`,
+  ];
   return renderView('error', { icon: 'info', title: TEXT.errorTitle, body, controls }, true);
 }

@@ -1,30 +1,19 @@
-import {
-  type Account,
-  accountEndpoints,
-  type AuthorizationGrant,
-  type SignInMethod,
-} from '@sanwen/core';
+import { accountEndpoints, type AuthorizationGrant, type SignInMethod } from '@sanwen/core';
 import { ApiError } from '../../http/apiError';
 import { readBearerToken } from '../../http/authentication';
 import type { EndpointRouter } from '../../http/endpointRouter';
 import type { BaseServices } from '../../services';
-import { readAccount } from '../account';
-import { createSession, deleteSession, findSession, markSessionFresh } from '../sessions';
+import { createSession, deleteSession, markSessionFresh } from '../sessions';
 import { redeemAuthorizationCode } from './authorizationCodes';
 
-export function mountSessionRoutes(router: EndpointRouter, services: BaseServices): void {
-  const { pool, clock } = services;
-
+export function mountSessionRoutes(router: EndpointRouter, { pool, clock }: BaseServices): void {
   async function exchangeGrant(
     method: SignInMethod,
     grant: AuthorizationGrant,
-  ): Promise<{ token: string; account: Account }> {
+  ): Promise<{ token: string }> {
     const now = clock.now();
     const userId = await redeemAuthorizationCode(pool, method, grant, now);
-    const token = await createSession(pool, userId, now);
-    const session = await findSession(pool, token, now);
-    if (!session) throw new ApiError('invalid_grant', 'The account was deleted during sign-in');
-    return { token, account: await readAccount(services, session) };
+    return { token: await createSession(pool, userId, now) };
   }
 
   router.mount(accountEndpoints.signInWithPasskey, ({ body }) => exchangeGrant('passkey', body));

@@ -22,6 +22,11 @@ export function createGrant({ codeVerifier, nonce }: OpenAttempt, redirectUrl: s
 export function createAccountClient(server: Express | string) {
   const http = supertest(server);
 
+  /** Returns a client whose requests carry `token`. */
+  function useToken(token: string) {
+    return supertest.agent(server).auth(token, { type: 'bearer' });
+  }
+
   async function openAttempt(queryOverrides: object = {}): Promise<OpenAttempt> {
     const secrets = {
       state: generateToken(),
@@ -73,7 +78,8 @@ export function createAccountClient(server: Express | string) {
     path: string,
     grant: object,
   ): Promise<{ token: string; account: Account }> {
-    return (await http.post(path).send(grant).expect(200)).body;
+    const { token } = (await http.post(path).send(grant).expect(200)).body;
+    return { token, account: (await useToken(token).get('/me').expect(200)).body };
   }
 
   return {
@@ -84,9 +90,7 @@ export function createAccountClient(server: Express | string) {
     assertPasskey,
     getAssertionGrant,
     exchangeGrant,
-
-    /** Returns a client whose requests carry `token`. */
-    useToken: (token: string) => supertest.agent(server).auth(token, { type: 'bearer' }),
+    useToken,
 
     async registerAndSignIn(authenticator: SoftwareAuthenticator, attempt?: OpenAttempt) {
       attempt ??= await openAttempt();

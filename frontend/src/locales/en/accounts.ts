@@ -38,7 +38,7 @@ export const accounts = {
     title: 'Check your mail',
     detail: 'We sent a code to {{email}}',
     label: '{{length}}-digit code',
-    hint: 'It works for {{minutes}} minutes. Check your spam folder too.',
+    hint: 'It works for {{minutes}} minutes. No mail? Check spam.',
     invalid: 'Enter all {{length}} digits.',
     confirm: 'Confirm',
     confirmed: 'Contact e-mail confirmed',
