@@ -42,7 +42,7 @@ async function answerConsentPage({ page }: OpenAttempt, email: string, decision 
   return Object.fromEntries(fields.map(({ name, value }) => [name, value]));
 }
 
-function postCallback(fields: object) {
+function postCallback(fields: object | string) {
   return client.http.post('/auth/apple/callback').type('form').send(fields);
 }
 
@@ -96,6 +96,13 @@ test.each([
   const { error, grant } = await authorize('refused@example.com');
   expect({ error, code: grant.code }).toEqual({ error: 'server_error', code: null });
 });
+
+test.each(['', 'state=%00', 'state=a&state=b'])(
+  'refuses the malformed callback %j',
+  async (body) => {
+    expect((await postCallback(body)).status).toBe(400);
+  },
+);
 
 test('refuses a replayed callback', async () => {
   const { callbackFields } = await authorize('replayed@example.com');

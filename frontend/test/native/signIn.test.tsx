@@ -41,7 +41,7 @@ const ACCOUNT = {
 };
 const REPLIES: Record<string, object> = {
   '/auth/methods': { methods: ['passkey'] },
-  '/auth/passkey': { token: 'session-token', account: ACCOUNT },
+  '/auth/passkey': { token: 'session-token' },
   '/me': ACCOUNT,
 };
 
