@@ -38,6 +38,11 @@ const config: ExpoConfig = {
     package: APP_ID,
     versionCode: 1,
     allowBackup: false,
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
     adaptiveIcon: {
       foregroundImage: './assets/icon-foreground.png',
       monochromeImage: './assets/icon-foreground.png',
@@ -64,6 +69,7 @@ const config: ExpoConfig = {
       'expo-calendar',
       {
         writeOnlyAccess: true,
+        remindersPermission: false,
         writeOnlyCalendarPermission: CALENDAR_PERMISSION_TEXT,
         calendarPermission: CALENDAR_PERMISSION_TEXT,
       },

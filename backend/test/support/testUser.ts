@@ -16,7 +16,7 @@ export async function signInTestUser(
 ): Promise<TestUser> {
   const now = clock.now();
   const userId = await findOrCreateUser(pool, `test:${name}`, now);
-  await pool.query("DELETE FROM entitlements WHERE source = 'test' AND user_id = $1", [userId]);
+  await pool.query('DELETE FROM entitlements WHERE user_id = $1', [userId]);
   if (tier !== 'free') {
     await pool.query(
       `INSERT INTO entitlements (source, purchase_id, user_id, tier, expires_at)

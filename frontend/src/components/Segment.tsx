@@ -7,6 +7,9 @@ import { Row } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+/** Android can measure a sticky header at its unscrolled position, which would cancel the press. */
+const PRESS_RETENTION_OFFSET = { top: 100_000, bottom: 100_000, left: 20, right: 20 };
+
 export interface SegmentOption<Value> {
   value: Value;
   label: string;
@@ -37,6 +40,7 @@ export function Segment({
       aria-selected={isSelected}
       onPress={onPress}
       onLayout={onLayout}
+      pressRetentionOffset={PRESS_RETENTION_OFFSET}
       layout={{ paddingVertical: 4, ...(isJoined && { flexGrow: 1, flexShrink: 1 }) }}
     >
       <Row

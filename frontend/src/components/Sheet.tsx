@@ -1,6 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLORS, MAX_CONTENT_WIDTH, SPACE } from '@/constants/tokens';
 import { useIsMotionReduced } from '@/hooks/useIsMotionReduced';
@@ -31,6 +38,7 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps): React
     >
       <KeyboardAvoidingView
         behavior="padding"
+        onAccessibilityEscape={onClose}
         style={[styles.scrim, { paddingTop: insets.top + SPACE.xxl }]}
       >
         <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
@@ -59,6 +67,7 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps): React
             <IconButton icon="close" label={t('actions.close')} onPress={onClose} />
           </Row>
           <ScrollView
+            onScrollBeginDrag={Keyboard.dismiss}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACE.lg }]}
           >

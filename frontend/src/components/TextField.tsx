@@ -1,6 +1,7 @@
 import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { COLORS, FONT_FAMILY, MAX_FONT_SCALE, TEXT_STYLES, TOUCH_SIZE } from '@/constants/tokens';
+import { ErrorText } from './ErrorText';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 
@@ -60,9 +61,7 @@ export function TextField({
         {suffix}
       </Row>
       {error ? (
-        <Text role="alert" variant="small" color="$amber">
-          {error}
-        </Text>
+        <ErrorText message={error} />
       ) : (
         hint !== undefined && (
           <Text variant="small" muted>

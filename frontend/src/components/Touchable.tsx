@@ -1,6 +1,6 @@
 import { type StackStyle, useStyle } from '@tamagui/core';
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, type PressableProps, type ViewStyle } from 'react-native';
+import { Platform, Pressable, type PressableProps, type ViewStyle } from 'react-native';
 import { TOUCH_SIZE } from '@/constants/tokens';
 
 interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
@@ -12,6 +12,7 @@ interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
 /** A press target of at least 44 × 44 that dims when pressed or disabled. */
 export function Touchable({
   layout = {},
+  role = 'button',
   disabled,
   ...pressableProps
 }: TouchableProps): ReactElement {
@@ -21,7 +22,8 @@ export function Touchable({
   ) as ViewStyle;
   return (
     <Pressable
-      role="button"
+      // iOS has no trait for a tab, so VoiceOver would read it as plain text.
+      role={role === 'tab' && Platform.OS === 'ios' ? 'button' : role}
       disabled={disabled}
       style={({ pressed }) => [style, pressed && { opacity: 0.7 }, disabled && { opacity: 0.55 }]}
       {...pressableProps}

@@ -77,9 +77,11 @@ export function createApiClient({
     retryDelay: (retryNumber) => FIRST_RETRY_DELAY_MS * 2 ** (retryNumber - 1),
     retryCondition: ({ config, response }) =>
       config?.method !== 'post' && (!response || response.status >= 500),
-    onRetry(_retryNumber, error) {
+    onRetry(_retryNumber, error, config) {
       // Screens fall back after the first timeout, while the retries continue.
-      if (error.code === AxiosError.ETIMEDOUT) setIsOffline(true);
+      // Android reports a timeout as a network error, so the elapsed time identifies it there.
+      const elapsedMs = Date.now() - (config['axios-retry']?.lastRequestTime ?? Date.now());
+      if (error.code === AxiosError.ETIMEDOUT || elapsedMs >= TIMEOUT_MS) setIsOffline(true);
     },
   });
 

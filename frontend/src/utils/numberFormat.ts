@@ -42,6 +42,12 @@ function getIntlFormat(
   return format;
 }
 
+/** Hermes on iOS rounds ties to even. `toFixed` removes the multiplication's floating-point error. */
+function roundHalfUp(magnitude: number, decimalCount: number): number {
+  const scale = 10 ** decimalCount;
+  return Math.round(Number((magnitude * scale).toFixed(6))) / scale;
+}
+
 function getSign(value: number, signed: boolean | undefined): string {
   if (value < 0) return MINUS_SIGN;
   return signed && value > 0 ? '+' : '';
@@ -52,7 +58,9 @@ export function formatNumber(value: number | null, options: NumberOptions = {}):
   const { digits = 0, maxDigits = digits, signed } = options;
   return (
     getSign(value, signed) +
-    getIntlFormat(Math.min(digits, maxDigits), maxDigits).format(Math.abs(value))
+    getIntlFormat(Math.min(digits, maxDigits), maxDigits).format(
+      roundHalfUp(Math.abs(value), maxDigits),
+    )
   );
 }
 

@@ -15,6 +15,7 @@ type ScreenScrollProps = Pick<
 export function useScrollProps(
   onRefresh?: () => Promise<unknown>,
   gap: number = SPACE.md,
+  isPullEnabled = true,
 ): ScreenScrollProps {
   const gutter = useGutter();
   const insets = useSafeAreaInsets();
@@ -30,6 +31,7 @@ export function useScrollProps(
     keyboardShouldPersistTaps: 'handled',
     refreshControl: onRefresh && (
       <RefreshControl
+        enabled={isPullEnabled || isRefreshing}
         refreshing={isRefreshing}
         onRefresh={startRefresh}
         tintColor={COLORS.accent}

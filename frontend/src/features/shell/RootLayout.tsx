@@ -19,6 +19,9 @@ import { useServerSync } from './useServerSync';
 
 const NAVIGATION_THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: COLORS.page } };
 
+/** On iOS, a back swipe from anywhere but the edge would compete with chart scrubbing. */
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 void SplashScreen.preventAutoHideAsync();
 
 function useLanguageSync(): void {
@@ -48,7 +51,7 @@ function RestoredApp(): ReactElement {
   useEffect(() => SplashScreen.hide(), []);
   return (
     <ThemeProvider value={NAVIGATION_THEME}>
-      <Stack screenOptions={{ headerShown: false }} />
+      <Stack screenOptions={SCREEN_OPTIONS} />
       <WatchlistSync />
       <ReceiptSync />
       <PushBridge />

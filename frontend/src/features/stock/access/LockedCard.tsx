@@ -60,7 +60,14 @@ export function LockedCard({
       subtitle={t(`locked.${id}`)}
       accessory={<Chip tone="purple" icon="lock" label={t('locked.badge')} />}
     >
-      <Inset aria-hidden height={104} alignItems="center" justifyContent="center" overflow="hidden">
+      <Inset
+        aria-hidden
+        padding={0}
+        height={104}
+        alignItems="center"
+        justifyContent="center"
+        overflow="hidden"
+      >
         <Svg
           width="100%"
           height="100%"
