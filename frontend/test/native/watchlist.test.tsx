@@ -1,0 +1,83 @@
+import type { Watchlist, WatchlistItem } from '@sanwen/core';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import axios from 'axios';
+import { createMemoryTokenStore } from '../support/memoryTokenStore';
+import { renderApp } from './renderApp';
+
+jest.mock('axios', () => jest.requireActual('axios/dist/node/axios.cjs'));
+// Metro resolves this entry to its source. The CommonJS build that Jest would pick gets no worklets.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+  jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
+);
+
+const RENDER_TIMEOUT = { timeout: 60_000 };
+const STAMP = { asOf: '2026-08-21', isSample: false };
+const CODES = ['2330', '2317', '1101'];
+
+function createItem(code: string): WatchlistItem {
+  return {
+    ...STAMP,
+    code,
+    name: '測試',
+    nameEn: null,
+    market: 'TWSE',
+    kind: 'stock',
+    industry: null,
+    status: 'trading',
+    close: 101,
+    closeDate: STAMP.asOf,
+    change: 1,
+    changePct: 1,
+    verdicts: { valuation: 'fair', institutions: 'mixed', health: 'strong' },
+    healthPassed: 9,
+    healthCaveat: null,
+    sparkline: [100, 101],
+  };
+}
+
+/** Renders `path` signed in and without a `Push`. Only GET /watchlist is answered. */
+async function renderSignedIn(path: string) {
+  const data: Watchlist = {
+    ...STAMP,
+    codes: CODES,
+    items: CODES.map(createItem),
+    recentChanges: [],
+  };
+  axios.defaults.adapter = async (config) => {
+    if (config.method !== 'get' || config.url !== '/watchlist') return new Promise(() => undefined);
+    return { data, status: 200, statusText: 'OK', headers: {}, config };
+  };
+  await renderApp(path, {
+    apiBaseUrl: 'http://localhost',
+    tokenStore: createMemoryTokenStore('token'),
+  });
+}
+
+test.each([
+  ['moveUp', ['2317', '2330', '1101']],
+  ['moveDown', ['2330', '1101', '2317']],
+  ['remove', ['2330', '1101']],
+])(
+  "a screen reader's %s action edits the list before the server answers",
+  async (actionName, expectedCodes) => {
+    await renderSignedIn('/watchlist');
+    const row = await screen.findByRole('button', { name: /2317/ }, RENDER_TIMEOUT);
+
+    await act(async () => fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName } }));
+
+    const rowIds = screen.getAllByTestId(/^watchlist-row-/).map((element) => element.props.testID);
+    expect(rowIds).toEqual(expectedCodes.map((code) => `watchlist-row-${code}`));
+  },
+);
+
+test('a build without Push explains it and offers no notification switch', async () => {
+  await renderSignedIn('/settings');
+
+  await screen.findByText(
+    'This version of Sanwen can’t receive notifications.',
+    {},
+    RENDER_TIMEOUT,
+  );
+
+  expect(screen.queryByRole('switch', { name: /Watchlist alerts/ })).toBeNull();
+});
