@@ -38,6 +38,15 @@ test('the treemap switches from change to flow', async ({ page }) => {
   await expect(largestTile).toHaveAccessibleName(/^Semiconductors, [+−][\d.]+[MB], /);
 });
 
+test("the treemap's strip zooms in on the smaller industries", async ({ page }) => {
+  await page.goto('/flows');
+  const largestTile = page.getByTestId('treemap-tile').first();
+  await page.getByRole('button', { name: /^\d+ more/ }).click();
+  await expect(largestTile).not.toHaveAccessibleName(/^Semiconductors/);
+  await page.getByRole('button', { name: 'Back to the full map' }).click();
+  await expect(largestTile).toHaveAccessibleName(/^Semiconductors/);
+});
+
 test('the list view has every industry', async ({ page, apiUrl }) => {
   const { industries } = await getApiReply(page, `${apiUrl}/flows/industry`);
   await page.goto('/flows');

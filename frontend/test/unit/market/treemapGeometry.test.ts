@@ -50,7 +50,7 @@ describe('treemap layout', () => {
 
   it('merges the smallest items into a strip along the bottom', () => {
     expect(layOutSizes([90, ...Array(100).fill(0.1)], 300).remainder).toMatchObject({
-      items: { length: 100 },
+      tiles: { length: 100 },
       box: { left: 0, top: 396, width: 300, height: 44 },
     });
   });
@@ -92,7 +92,7 @@ describe('treemap layout', () => {
 
   it('accounts for every item with a positive size', () => {
     checkLayouts(({ sizes, tiles, remainder }) => {
-      expect(tiles.length + (remainder?.items.length ?? 0)).toBe(
+      expect(tiles.length + (remainder?.tiles.length ?? 0)).toBe(
         sizes.filter((size) => size > 0).length,
       );
     });

@@ -11,7 +11,7 @@ import { Treemap } from './Treemap';
 import { useIndustryTreemapItems, useStockTreemapItems } from './useTreemapItems';
 
 const VIEWS = ['industries', 'stocks', 'list'] as const;
-const TREEMAP_HEIGHT = 440;
+const TREEMAP_HEIGHT = 480;
 
 interface MarketCapCardProps {
   flows: IndustryFlowsReply;
@@ -28,11 +28,7 @@ export function MarketCapCard({ flows, onSelectIndustry }: MarketCapCardProps): 
   const treemapProps =
     view === 'stocks'
       ? { items: stockItems, onSelect: openStock }
-      : {
-          items: industryItems,
-          onSelect: onSelectIndustry,
-          onSelectRemainder: () => setView('list'),
-        };
+      : { items: industryItems, onSelect: onSelectIndustry };
   return (
     <Card
       tone="accent"

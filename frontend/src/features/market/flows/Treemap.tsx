@@ -1,16 +1,17 @@
 import { sum } from 'd3-array';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { Column, Row } from '@/components/Stack';
-import { COLORS } from '@/constants/tokens';
 import { useFormat } from '@/hooks/useFormat';
 import { useTones } from '@/hooks/useTones';
 import { useMarketFilters } from '../shared/useMarketFilters';
 import { HeatLegend } from './HeatLegend';
 import { createHeatScale, HEAT_METRICS, type HeatMetric } from './heatScale';
 import { MeasuredArea } from './MeasuredArea';
-import { layOutTreemap, type TileBox } from './treemapGeometry';
+import { RemainderStrip } from './RemainderStrip';
+import { layOutTreemap, type TileBox, type TreemapRemainder } from './treemapGeometry';
 import { TreemapTile } from './TreemapTile';
 
 export interface TreemapItem extends Record<HeatMetric, number | null> {
@@ -26,21 +27,17 @@ interface TreemapProps {
   items: TreemapItem[];
   height: number;
   onSelect(key: string): void;
-  /** Called for the tile that merges the smallest items. */
-  onSelectRemainder?(): void;
 }
 
-/** Tiles sized by market cap and coloured by change or flow, with the colour's control and legend. */
-export function Treemap({
-  items,
-  height,
-  onSelect,
-  onSelectRemainder,
-}: TreemapProps): ReactElement {
+/** Tiles sized by market cap and coloured by change or flow. The strip of small tiles zooms in. */
+export function Treemap({ items, height, onSelect }: TreemapProps): ReactElement {
   const { t } = useTranslation(['market', 'common']);
   const { formatCompact, formatPercent } = useFormat();
   const { investor, window } = useMarketFilters((state) => state.flowFilters);
   const [metric, setMetric] = useState<HeatMetric>('change');
+  const [zoomedKeys, setZoomedKeys] = useState<string[]>([]);
+  const zoomedItems = items.filter((item) => zoomedKeys.includes(item.key));
+  const isZoomed = zoomedItems.length > 0;
   const values = items.map((item) => item[metric]);
   const scale = createHeatScale(metric, values, useTones());
   const formatValue = (value: number | null): string =>
@@ -63,17 +60,14 @@ export function Treemap({
     );
   }
 
-  function renderRemainder(remainder: TreemapItem[], box: TileBox): ReactElement {
-    const share = formatShare(sum(remainder, (item) => item.size));
-    const name = `${t('treemap.remainder', { count: remainder.length })} · ${share}`;
+  function renderRemainder(remainder: TreemapRemainder<TreemapItem>): ReactElement {
+    const share = formatShare(sum(remainder.tiles, (tile) => tile.item.size));
     return (
-      <TreemapTile
-        box={box}
-        color={COLORS.inset}
-        names={[name]}
-        details={[]}
-        label={name}
-        onPress={onSelectRemainder}
+      <RemainderStrip
+        remainder={remainder}
+        label={`${t('treemap.remainder', { count: remainder.tiles.length })} · ${share}`}
+        getColor={(item) => scale.getColor(item[metric])}
+        onPress={() => setZoomedKeys(remainder.tiles.map((tile) => tile.item.key))}
       />
     );
   }
@@ -86,15 +80,23 @@ export function Treemap({
     <Column gap="$md">
       <MeasuredArea testID="treemap" height={height}>
         {(width) => {
-          const { tiles, remainder } = layOutTreemap(items, width, height);
+          const { tiles, remainder } = layOutTreemap(isZoomed ? zoomedItems : items, width, height);
           return (
             <>
               {tiles.map(({ item, box }) => renderItem(item, box))}
-              {remainder && renderRemainder(remainder.items, remainder.box)}
+              {remainder && renderRemainder(remainder)}
             </>
           );
         }}
       </MeasuredArea>
+      {isZoomed && (
+        <Button
+          variant="neutral"
+          icon="chevronLeft"
+          label={t('treemap.zoomOut')}
+          onPress={() => setZoomedKeys([])}
+        />
+      )}
       <Row justifyContent="space-between" flexWrap="wrap" gap="$md">
         <SegmentedControl
           label={t('treemap.colorBy')}

@@ -12,7 +12,7 @@ interface TreemapTileProps {
   details: string[];
   /** Spoken by screen readers. */
   label: string;
-  onPress?(): void;
+  onPress(): void;
 }
 
 export function TreemapTile({
@@ -26,13 +26,13 @@ export function TreemapTile({
   return (
     <Pressable
       testID="treemap-tile"
-      role={onPress ? 'button' : 'img'}
+      role="button"
       aria-label={label}
       onPress={onPress}
       style={({ pressed }) => [
         styles.tile,
         box,
-        { backgroundColor: color, opacity: pressed && onPress ? 0.7 : 1 },
+        { backgroundColor: color, opacity: pressed ? 0.7 : 1 },
       ]}
     >
       {fitTileLabel(names, details, box).map(({ text, fontSize, isName }, index) => (

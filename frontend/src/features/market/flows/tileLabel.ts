@@ -6,6 +6,8 @@ const FONT_SIZES = [24, 20, 16, 14, 12, 11] as const;
 const MINIMUM_FONT_SIZE = 11;
 /** Text larger than the minimum needs a tile this many times as wide and high. */
 const TILE_TO_FONT_RATIO = 5;
+/** Chinese names start with a word of two or three characters. */
+const MAX_FIRST_LINE_LENGTH = 3;
 const TILE_PADDING = 2;
 export const TILE_LINE_HEIGHT_RATIO = 1.25;
 
@@ -20,7 +22,8 @@ function listNameLayouts(name: string): string[][] {
   const spaceIndex = name.lastIndexOf(' ');
   const isLongChineseName = /^[\u4e00-\u9fff]{4,}$/.test(name);
   if (spaceIndex < 0 && !isLongChineseName) return [[name]];
-  const breakIndex = spaceIndex < 0 ? Math.floor(name.length / 2) : spaceIndex;
+  const breakIndex =
+    spaceIndex < 0 ? Math.min(MAX_FIRST_LINE_LENGTH, Math.ceil(name.length / 2)) : spaceIndex;
   return [[name], [name.slice(0, breakIndex), name.slice(breakIndex).trim()]];
 }
 

@@ -2,8 +2,10 @@ import { sum } from 'd3-array';
 import { hierarchy, treemap, treemapSquarify } from 'd3-hierarchy';
 
 const TILE_GAP = 2;
-/** Fits a four-digit code. A smaller tile could be neither labelled nor pressed. */
-export const MINIMUM_TILE_SIZE = { width: 36, height: 26 };
+/** Fits a stock code or a short industry name. A smaller tile could be neither labelled nor pressed. */
+export const MINIMUM_TILE_SIZE = { width: 38, height: 24 };
+/** Labels run horizontally, so tiles aim to be this many times as wide as they are high. */
+const TILE_ASPECT_RATIO = 1.6;
 
 export interface TileBox {
   left: number;
@@ -12,10 +14,21 @@ export interface TileBox {
   height: number;
 }
 
-export interface TreemapLayout<Item> {
-  tiles: { item: Item; box: TileBox }[];
-  /** A strip along the bottom for the items that are too small for tiles of their own. */
-  remainder: { items: Item[]; box: TileBox } | null;
+export interface PositionedItem<Item> {
+  item: Item;
+  box: TileBox;
+}
+
+/** A strip along the bottom for the items that are too small for labels of their own. */
+export interface TreemapRemainder<Item> {
+  box: TileBox;
+  /** Positioned relative to `box`. */
+  tiles: PositionedItem<Item>[];
+}
+
+interface TreemapLayout<Item> {
+  tiles: PositionedItem<Item>[];
+  remainder: TreemapRemainder<Item> | null;
 }
 
 interface TreemapNode<Item> {
@@ -31,20 +44,27 @@ function layOutTiles<Item extends SizedItem>(
   items: Item[],
   width: number,
   height: number,
-): TreemapLayout<Item>['tiles'] {
+): PositionedItem<Item>[] {
   const root = hierarchy<TreemapNode<Item>>({ children: items.map((item) => ({ item })) }).sum(
     (node) => node.item?.size ?? 0,
   );
+  // Each cell includes the gap on its right and below it, so the area is one gap larger.
   const applyLayout = treemap<TreemapNode<Item>>()
     .tile(treemapSquarify.ratio(1))
-    .size([width, height])
-    .paddingInner(TILE_GAP)
-    .round(true);
+    .size([(width + TILE_GAP) / TILE_ASPECT_RATIO, height + TILE_GAP]);
   return applyLayout(root)
     .leaves()
-    .flatMap(({ data: { item }, x0, x1, y0, y1 }) =>
-      item ? [{ item, box: { left: x0, top: y0, width: x1 - x0, height: y1 - y0 } }] : [],
-    );
+    .flatMap(({ data: { item }, x0, x1, y0, y1 }) => {
+      const left = Math.min(width, Math.round(x0 * TILE_ASPECT_RATIO));
+      const top = Math.min(height, Math.round(y0));
+      const box = {
+        left,
+        top,
+        width: Math.max(0, Math.round(x1 * TILE_ASPECT_RATIO) - left - TILE_GAP),
+        height: Math.max(0, Math.round(y1) - top - TILE_GAP),
+      };
+      return item ? [{ item, box }] : [];
+    });
 }
 
 /** Gives the first `tileCount` of `items` a tile each, and the others the bottom strip. */
@@ -62,7 +82,10 @@ function layOutWithTileCount<Item extends SizedItem>(
   const top = height - stripHeight;
   return {
     tiles: layOutTiles(items.slice(0, tileCount), width, Math.max(0, top - TILE_GAP)),
-    remainder: { items: smallItems, box: { left: 0, top, width, height: stripHeight } },
+    remainder: {
+      box: { left: 0, top, width, height: stripHeight },
+      tiles: layOutTiles(smallItems, width, stripHeight),
+    },
   };
 }
 

@@ -25,6 +25,7 @@ function PreviewDay({ day }: { day: CalendarPreview['days'][number] }): ReactEle
   const { formatWeekday } = useFormat();
   const { getDayTitle } = useCalendarText();
   const tones = useTones();
+  const [leadingType] = day.eventTypes;
   const isMarketOpen = isWeekday(day.date) && !day.eventTypes.includes('holiday');
   return (
     <Touchable
@@ -49,17 +50,14 @@ function PreviewDay({ day }: { day: CalendarPreview['days'][number] }): ReactEle
         >
           {Number(day.date.slice(8))}
         </Text>
-        <Row height={10} gap={3}>
-          {day.eventTypes.map((type) => (
-            <Column
-              key={type}
-              width={5}
-              height={5}
-              borderRadius="$pill"
-              backgroundColor={tones[EVENT_APPEARANCES[type].tone].color}
-            />
-          ))}
-        </Row>
+        <Text
+          variant="caption"
+          fontWeight="700"
+          color={leadingType ? tones[EVENT_APPEARANCES[leadingType].tone].color : '$muted'}
+          maxFontSizeMultiplier={DAY_MAX_FONT_SCALE}
+        >
+          {day.eventCount || '–'}
+        </Text>
       </Column>
     </Touchable>
   );

@@ -28,14 +28,14 @@ export function IndexQuoteBlock({ quote }: { quote: IndexQuote | null }): ReactE
         )}
       </Row>
       <Row justifyContent="space-between" flexWrap="wrap" columnGap="$sm">
-        <Text testID="index-close" variant="hero" tabular>
+        <Text testID="index-close" variant="hero">
           {formatNumber(close, { digits: 2 })}
         </Text>
         {change !== null && (
           <Column
             testID="index-change"
             alignItems="flex-end"
-            paddingHorizontal={10}
+            paddingHorizontal="$sm"
             paddingVertical="$xxs"
             borderRadius="$tile"
             backgroundColor={tones[getDirectionTone(change)].tint}
