@@ -27,17 +27,17 @@ export function WatchedStockList({
   const { t } = useTranslation('watchlist');
   const { moveStock } = useWatchlistActions();
   const [isEditing, setIsEditing] = useState(false);
-  const scrollProps = useScrollProps(onRefresh, 0);
-  const { panGesture, canStartDrag } = useDragGesture();
+  const { listProps, isDragging, canStartDrag } = useDragGesture();
+  const scrollProps = useScrollProps(onRefresh, 0, !isDragging);
 
   return (
     <ReorderableList
       {...scrollProps}
+      {...listProps}
       data={codes}
       keyExtractor={(code) => code}
       initialNumToRender={7}
       windowSize={5}
-      panGesture={panGesture}
       onReorder={({ from, to }) => moveStock(from, to)}
       ListHeaderComponent={
         <>
