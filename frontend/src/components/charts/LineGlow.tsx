@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import Animated, { type SharedValue, useAnimatedProps } from 'react-native-reanimated';
+import Animated, { type DerivedValue, useAnimatedProps } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 import { COLORS } from '@/constants/tokens';
 import type { LineShape } from './lineGeometry';
 import { MotionLayer } from './MotionLayer';
-import { useLoopProgress } from './useLoopProgress';
+import { useSteppedLoopProgress } from './useLoopProgress';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 const LOOP_DURATION_MS = 4200;
@@ -16,7 +16,7 @@ interface LineGlowProps {
 }
 
 interface MovingDashProps extends LineGlowProps {
-  progress: SharedValue<number>;
+  progress: DerivedValue<number>;
   dashLength: number;
   width: number;
   opacity: number;
@@ -49,7 +49,7 @@ function MovingDash({
 }
 
 function MovingDashes({ shape, color }: LineGlowProps): ReactElement {
-  const progress = useLoopProgress(LOOP_DURATION_MS);
+  const progress = useSteppedLoopProgress(LOOP_DURATION_MS);
   return (
     <Svg width="100%" height="100%">
       <MovingDash

@@ -4,7 +4,7 @@ import Svg, { ClipPath, Defs, G, LinearGradient, Path, Rect, Stop } from 'react-
 import { COLORS } from '@/constants/tokens';
 import { MotionLayer } from './MotionLayer';
 import type { Bounds } from './plotGeometry';
-import { useLoopProgress } from './useLoopProgress';
+import { useSteppedLoopProgress } from './useLoopProgress';
 import { useSvgId } from './useSvgId';
 
 const AnimatedRect = Animated.createAnimatedComponent(Rect);
@@ -29,7 +29,7 @@ function MovingBand({
   durationMs = 2200,
 }: Sweep): ReactElement {
   const id = useSvgId();
-  const progress = useLoopProgress(durationMs);
+  const progress = useSteppedLoopProgress(durationMs);
   const isHorizontal = direction === 'left' || direction === 'right';
   const isReversed = direction === 'left' || direction === 'up';
   const width = bounds.right - bounds.left;
