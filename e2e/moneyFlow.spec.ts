@@ -60,7 +60,7 @@ for (const locale of ['en-US', 'zh-TW']) {
 
     test('no treemap label is truncated', async ({ page }) => {
       await page.goto('/flows');
-      const lines = page.getByTestId('treemap-tile').locator('> *');
+      const lines = page.getByTestId('tile-text');
       await expect(lines.first()).toBeVisible();
       const truncatedLines = await lines.evaluateAll((elements) =>
         elements

@@ -126,6 +126,10 @@ export const market = {
     金融保險: 'Fin.',
     油電燃氣: 'Oil',
     綠能環保: 'Eco',
+    居家生活: 'Home',
+    數位雲端: 'Cloud',
+    文化創意: 'Media',
+    玻璃陶瓷: 'Glass',
   },
   industry: {
     netFlow: 'Net flow (est.)',

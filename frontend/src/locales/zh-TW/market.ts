@@ -122,6 +122,10 @@ export const market: Translations<typeof english> = {
     金融保險: '金融',
     油電燃氣: '油電',
     綠能環保: '綠能',
+    居家生活: '居家',
+    數位雲端: '雲端',
+    文化創意: '文創',
+    玻璃陶瓷: '玻陶',
   },
   industry: {
     netFlow: '買賣超（估算）',

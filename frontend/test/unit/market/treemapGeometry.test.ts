@@ -1,10 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import {
-  layOutTreemap,
-  MINIMUM_TILE_SIZE,
-  type TileBox,
-} from '@/features/market/flows/treemapGeometry';
+import { layOutTreemap, type TileBox } from '@/features/market/flows/treemapGeometry';
 import {
   chartWidthArbitrary,
   createNumberArbitrary,
@@ -83,10 +79,9 @@ describe('treemap layout', () => {
     });
   });
 
-  it('makes every tile large enough to label', () => {
+  it('makes every tile large enough to press', () => {
     checkLayouts(({ boxes }) => {
-      const { width, height } = MINIMUM_TILE_SIZE;
-      expect(boxes.filter((box) => box.width < width || box.height < height)).toEqual([]);
+      expect(boxes.filter((box) => Math.min(box.width, box.height) < 44)).toEqual([]);
     });
   });
 

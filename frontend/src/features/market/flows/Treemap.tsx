@@ -1,7 +1,7 @@
-import { sum } from 'd3-array';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
+import { Chip } from '@/components/Chip';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { Column, Row } from '@/components/Stack';
 import { useFormat } from '@/hooks/useFormat';
@@ -10,8 +10,13 @@ import { useMarketFilters } from '../shared/useMarketFilters';
 import { HeatLegend } from './HeatLegend';
 import { createHeatScale, HEAT_METRICS, type HeatMetric } from './heatScale';
 import { MeasuredArea } from './MeasuredArea';
-import { RemainderStrip } from './RemainderStrip';
-import { layOutTreemap, type TileBox, type TreemapRemainder } from './treemapGeometry';
+import { TileButton } from './TileButton';
+import {
+  layOutTreemap,
+  type PositionedItem,
+  type TileBox,
+  type TreemapRemainder,
+} from './treemapGeometry';
 import { TreemapTile } from './TreemapTile';
 
 export interface TreemapItem extends Record<HeatMetric, number | null> {
@@ -21,6 +26,16 @@ export interface TreemapItem extends Record<HeatMetric, number | null> {
   shortName: string;
   /** The share of the whole market's cap, as a percentage. */
   size: number;
+}
+
+/** The corner of the remainder strip that its chip covers. */
+const CHIP_AREA = { width: 92, height: 24 };
+
+function isUnderChip(tile: TileBox, strip: TileBox): boolean {
+  return (
+    tile.left + tile.width > strip.width - CHIP_AREA.width &&
+    tile.top + tile.height > strip.height - CHIP_AREA.height
+  );
 }
 
 interface TreemapProps {
@@ -45,30 +60,50 @@ export function Treemap({ items, height, onSelect }: TreemapProps): ReactElement
   const formatShare = (size: number): string =>
     t('treemap.share', { share: formatPercent(size, { digits: size < 1 ? 2 : 1 }) });
 
-  function renderItem(item: TreemapItem, box: TileBox): ReactElement {
-    const details = [formatValue(item[metric]), formatShare(item.size)];
+  const getDetails = (item: TreemapItem): string[] => [
+    formatValue(item[metric]),
+    formatShare(item.size),
+  ];
+
+  function renderTile({ item, box }: PositionedItem<TreemapItem>, hasLabel = true): ReactElement {
     return (
       <TreemapTile
         key={item.key}
         box={box}
         color={scale.getColor(item[metric])}
-        names={[item.name, item.shortName]}
-        details={details}
-        label={[item.name, ...details].join(', ')}
-        onPress={() => onSelect(item.key)}
+        names={hasLabel ? [item.name, item.shortName] : []}
+        details={getDetails(item)}
       />
     );
   }
 
-  function renderRemainder(remainder: TreemapRemainder<TreemapItem>): ReactElement {
-    const share = formatShare(sum(remainder.tiles, (tile) => tile.item.size));
+  function renderButton({ item, box }: PositionedItem<TreemapItem>): ReactElement {
     return (
-      <RemainderStrip
-        remainder={remainder}
-        label={`${t('treemap.remainder', { count: remainder.tiles.length })} · ${share}`}
-        getColor={(item) => scale.getColor(item[metric])}
-        onPress={() => setZoomedKeys(remainder.tiles.map((tile) => tile.item.key))}
-      />
+      <TileButton
+        key={item.key}
+        testID="treemap-tile"
+        box={box}
+        label={[item.name, ...getDetails(item)].join(', ')}
+        onPress={() => onSelect(item.key)}
+      >
+        {renderTile({ item, box: { ...box, left: 0, top: 0 } })}
+      </TileButton>
+    );
+  }
+
+  function renderRemainder({ box, tiles }: TreemapRemainder<TreemapItem>): ReactElement {
+    const label = t('treemap.remainder', { count: tiles.length });
+    return (
+      <TileButton
+        box={box}
+        label={label}
+        onPress={() => setZoomedKeys(tiles.map((tile) => tile.item.key))}
+      >
+        {tiles.map((tile) => renderTile(tile, !isUnderChip(tile.box, box)))}
+        <Row position="absolute" right="$xxs" bottom="$xxs">
+          <Chip icon="search" label={label} />
+        </Row>
+      </TileButton>
     );
   }
 
@@ -83,7 +118,7 @@ export function Treemap({ items, height, onSelect }: TreemapProps): ReactElement
           const { tiles, remainder } = layOutTreemap(isZoomed ? zoomedItems : items, width, height);
           return (
             <>
-              {tiles.map(({ item, box }) => renderItem(item, box))}
+              {tiles.map(renderButton)}
               {remainder && renderRemainder(remainder)}
             </>
           );
@@ -98,12 +133,14 @@ export function Treemap({ items, height, onSelect }: TreemapProps): ReactElement
         />
       )}
       <Row justifyContent="space-between" flexWrap="wrap" gap="$md">
-        <SegmentedControl
-          label={t('treemap.colorBy')}
-          options={HEAT_METRICS.map((value) => ({ value, label: t(`treemap.metrics.${value}`) }))}
-          value={metric}
-          onChange={setMetric}
-        />
+        <Column>
+          <SegmentedControl
+            label={t('treemap.colorBy')}
+            options={HEAT_METRICS.map((value) => ({ value, label: t(`treemap.metrics.${value}`) }))}
+            value={metric}
+            onChange={setMetric}
+          />
+        </Column>
         <HeatLegend
           scale={scale}
           caption={metric === 'change' ? t('treemap.changeCaption') : flowCaption}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, Text } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import { COLORS, FONT_FAMILY } from '@/constants/tokens';
 import { fitTileLabel, TILE_LINE_HEIGHT_RATIO } from './tileLabel';
 import type { TileBox } from './treemapGeometry';
@@ -10,35 +10,16 @@ interface TreemapTileProps {
   /** The tile shows the first that fits. */
   names: string[];
   details: string[];
-  /** Spoken by screen readers. */
-  label: string;
-  onPress(): void;
 }
 
-export function TreemapTile({
-  box,
-  color,
-  names,
-  details,
-  label,
-  onPress,
-}: TreemapTileProps): ReactElement {
+export function TreemapTile({ box, color, names, details }: TreemapTileProps): ReactElement {
   return (
-    <Pressable
-      testID="treemap-tile"
-      role="button"
-      aria-label={label}
-      onPress={onPress}
-      style={({ pressed }) => [
-        styles.tile,
-        box,
-        { backgroundColor: color, opacity: pressed ? 0.7 : 1 },
-      ]}
-    >
+    <View style={[styles.tile, box, { backgroundColor: color }]}>
       {fitTileLabel(names, details, box).map(({ text, fontSize, isName }, index) => (
         // The tile's size is data, so its text cannot follow the system's text size.
         <Text
           key={index}
+          testID="tile-text"
           allowFontScaling={false}
           numberOfLines={1}
           style={[
@@ -53,7 +34,7 @@ export function TreemapTile({
           {text}
         </Text>
       ))}
-    </Pressable>
+    </View>
   );
 }
 

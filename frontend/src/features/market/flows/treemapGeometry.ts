@@ -1,9 +1,8 @@
 import { sum } from 'd3-array';
 import { hierarchy, treemap, treemapSquarify } from 'd3-hierarchy';
+import { TOUCH_SIZE } from '@/constants/tokens';
 
 const TILE_GAP = 2;
-/** Fits a stock code or a short industry name. A smaller tile could be neither labelled nor pressed. */
-export const MINIMUM_TILE_SIZE = { width: 38, height: 24 };
 /** Labels run horizontally, so tiles aim to be this many times as wide as they are high. */
 const TILE_ASPECT_RATIO = 1.6;
 
@@ -19,7 +18,7 @@ export interface PositionedItem<Item> {
   box: TileBox;
 }
 
-/** A strip along the bottom for the items that are too small for labels of their own. */
+/** A strip along the bottom for the items that are too small to be press targets. */
 export interface TreemapRemainder<Item> {
   box: TileBox;
   /** Positioned relative to `box`. */
@@ -78,7 +77,7 @@ function layOutWithTileCount<Item extends SizedItem>(
     return { tiles: layOutTiles(items, width, height), remainder: null };
   const smallItems = items.slice(tileCount);
   const stripFraction = sum(smallItems, (item) => item.size) / sum(items, (item) => item.size);
-  const stripHeight = Math.max(MINIMUM_TILE_SIZE.height, Math.round(height * stripFraction));
+  const stripHeight = Math.max(TOUCH_SIZE, Math.round(height * stripFraction));
   const top = height - stripHeight;
   return {
     tiles: layOutTiles(items.slice(0, tileCount), width, Math.max(0, top - TILE_GAP)),
@@ -90,12 +89,12 @@ function layOutWithTileCount<Item extends SizedItem>(
 }
 
 function isLargeEnough({ box }: { box: TileBox }): boolean {
-  return box.width >= MINIMUM_TILE_SIZE.width && box.height >= MINIMUM_TILE_SIZE.height;
+  return box.width >= TOUCH_SIZE && box.height >= TOUCH_SIZE;
 }
 
 /**
  * Divides `width` × `height` in proportion to `size`, with as many tiles of at least
- * `MINIMUM_TILE_SIZE` as possible. Items of size 0 are left out.
+ * `TOUCH_SIZE` as possible. Items of size 0 are left out.
  */
 export function layOutTreemap<Item extends SizedItem>(
   items: Item[],

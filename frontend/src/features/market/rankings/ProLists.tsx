@@ -22,7 +22,7 @@ export function ProLists(): ReactElement {
   const resource = useRetainedResource(
     useResource(marketEndpoints.getProList, { query: { list: selectedList } }),
   );
-  const { rows, hasNextPage, nextPageError, loadNextPage } = useProListRows(resource);
+  const { rows, isLoadingNextPage, nextPageError, loadNextPage } = useProListRows(resource);
   // The plan can expire before the device's copy of the account shows it.
   if (resource.error?.code === 'upgrade_required')
     return <LockedProLists isConfirmingPurchase={false} />;
@@ -61,7 +61,7 @@ export function ProLists(): ReactElement {
         nextPageError ? (
           <ErrorState error={nextPageError} onRetry={loadNextPage} />
         ) : (
-          hasNextPage && (
+          isLoadingNextPage && (
             <ActivityIndicator aria-label={t('common:loading')} color={COLORS.accent} />
           )
         )

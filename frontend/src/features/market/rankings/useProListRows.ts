@@ -14,7 +14,7 @@ interface LaterPages {
 
 interface ProListRows {
   rows: ProListRow[];
-  hasNextPage: boolean;
+  isLoadingNextPage: boolean;
   nextPageError: RequestError | undefined;
   loadNextPage(): Promise<void>;
 }
@@ -50,7 +50,7 @@ export function useProListRows(resource: Resource<ProListPage>): ProListRows {
 
   return {
     rows: pages.flatMap((page) => page.rows),
-    hasNextPage,
+    isLoadingNextPage: later.isLoading ?? false,
     nextPageError: later.error,
     loadNextPage,
   };
