@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand';
 import type { ApiClient } from './apiClient';
 import { getLastKnownTier } from './lastKnownTier';
+import type { RequestError } from './requestError';
 import type { ResourceStore } from './resourceStore';
 import type { DeviceCache } from './deviceCache';
 import type { TokenStore } from './services';
@@ -10,6 +11,9 @@ import { readStoredValue, USER_KEY_PREFIX } from './storage';
 
 const ACCOUNT_KEY = `${USER_KEY_PREFIX}account`;
 const storedAccountSchema = z.object({ account: accountSchema, checkedAt: z.number() });
+
+/** Marks a stored token whose session the server has yet to end, as after signing out offline. */
+const PENDING_REVOCATION_PREFIX = 'revoke:';
 
 const SIGNED_OUT_STATE = { token: null, account: null, checkedAt: 0, tier: 'free' } as const;
 
@@ -25,7 +29,7 @@ export interface SessionState {
   setRequestedStockCode(code: string | null): void;
   restoreSession(): Promise<void>;
   startSession(token: string): Promise<void>;
-  /** Never rejects: on failure the last known tier applies. */
+  /** On failure the last known tier applies. When signed out, it retries a pending revocation. */
   refreshAccount(): Promise<void>;
   /** Ends the session on the server and on the device. */
   signOut(): Promise<void>;
@@ -57,6 +61,18 @@ export function createSessionStore({
     void deviceCache.writeEssentialValue(ACCOUNT_KEY, { account, checkedAt });
   }
 
+  /** Until this succeeds, the server keeps sending the session's push notifications. */
+  async function revokePendingSession(): Promise<void> {
+    const storedToken = await tokenStore.readToken();
+    if (!storedToken?.startsWith(PENDING_REVOCATION_PREFIX)) return;
+    const { signOut } = accountEndpoints;
+    const token = storedToken.slice(PENDING_REVOCATION_PREFIX.length);
+    await api.sendRequest(signOut, signOut.path, { token }).catch((error: RequestError) => {
+      if (!error.isRefusal) throw error;
+    });
+    if ((await tokenStore.readToken()) === storedToken) await tokenStore.deleteToken();
+  }
+
   const store = createStore<SessionState>((set, get) => ({
     ...SIGNED_OUT_STATE,
     requestedStockCode: null,
@@ -64,7 +80,7 @@ export function createSessionStore({
 
     async restoreSession() {
       const token = await tokenStore.readToken().catch(() => null);
-      if (!token) return;
+      if (!token || token.startsWith(PENDING_REVOCATION_PREFIX)) return;
       const stored = await readStoredValue(ACCOUNT_KEY, storedAccountSchema);
       const tier = stored
         ? getLastKnownTier(stored.account.tier, stored.checkedAt, Date.now())
@@ -85,7 +101,7 @@ export function createSessionStore({
 
     async refreshAccount() {
       const { token } = get();
-      if (!token) return;
+      if (!token) return revokePendingSession().catch(() => undefined);
       const refreshId = ++latestRefreshId;
       const freshAccount = await api.call(accountEndpoints.getAccount).catch(() => null);
       const { account, checkedAt } = get();
@@ -95,10 +111,13 @@ export function createSessionStore({
       else if (account) set({ tier: getLastKnownTier(account.tier, checkedAt, Date.now()) });
     },
 
-    signOut() {
-      // Signing out works offline too; the server's copy of the session then expires by itself.
-      api.call(accountEndpoints.signOut).catch(() => undefined);
-      return get().clearSession();
+    async signOut() {
+      const { token } = get();
+      await get().clearSession();
+      void tokenStore
+        .writeToken(PENDING_REVOCATION_PREFIX + token)
+        .then(revokePendingSession)
+        .catch(() => undefined);
     },
 
     async clearSession() {

@@ -132,3 +132,24 @@ test.each([
     expect(runtime.session.getState().tier).toBe(expectedTier);
   },
 );
+
+test('a sign-out that the server missed is sent again at the next refresh', async () => {
+  handleRequest.mockImplementation(createErrorReply(429, 'rate_limited'));
+  await runtime.session.getState().signOut();
+  await vi.waitUntil(() => handleRequest.mock.calls.length === 1);
+  handleRequest.mockImplementation(createReply(204, undefined));
+  await runtime.session.getState().refreshAccount();
+  expect(handleRequest.mock.calls[1]?.[0].req).toMatchObject({
+    method: 'DELETE',
+    url: '/me/session',
+    headers: { authorization: 'Bearer token' },
+  });
+});
+
+test('a sign-out that the server missed stays signed out after a restart', async () => {
+  handleRequest.mockImplementation(createErrorReply(429, 'rate_limited'));
+  await runtime.session.getState().signOut();
+  const { session } = createRuntime(runtime.services);
+  await session.getState().restoreSession();
+  expect(session.getState().token).toBeNull();
+});
