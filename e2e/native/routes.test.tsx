@@ -7,9 +7,6 @@ import { createMemoryTokenStore } from '../../frontend/test/support/memoryTokenS
 import { forkApi } from '../support/forkApi';
 import { SCREENS, STOCK_PAGE_END_TEXT } from '../support/screens';
 
-// The presets have no XMLHttpRequest, so requests go through axios's Node adapter.
-jest.mock('axios', () => jest.requireActual('axios/dist/node/axios.cjs'));
-
 const POLL_INTERVAL_MS = 100;
 const MAX_POLL_COUNT = 200;
 const CLEAN_RENDER = { hasExpectedText: true, hasErrorState: false, errorMessages: [] };

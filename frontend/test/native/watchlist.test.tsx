@@ -4,12 +4,6 @@ import axios from 'axios';
 import { createMemoryTokenStore } from '../support/memoryTokenStore';
 import { renderApp } from './renderApp';
 
-jest.mock('axios', () => jest.requireActual('axios/dist/node/axios.cjs'));
-// Metro resolves this entry to its source. The CommonJS build that Jest would pick gets no worklets.
-jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
-  jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
-);
-
 const RENDER_TIMEOUT = { timeout: 60_000 };
 const STAMP = { asOf: '2026-08-21', isSample: false };
 const CODES = ['2330', '2317', '1101'];

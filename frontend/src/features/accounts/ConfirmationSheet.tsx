@@ -1,6 +1,7 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
+import { ErrorText } from '@/components/ErrorText';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { useActionRunner } from './useActionRunner';
@@ -31,11 +32,7 @@ export function ConfirmationSheet({
     <Sheet title={title} onClose={onClose}>
       <Text color="$softText">{detail}</Text>
       {children}
-      {error !== undefined && (
-        <Text role="alert" variant="note" color="$amber">
-          {error}
-        </Text>
-      )}
+      {error !== undefined && <ErrorText message={error} />}
       <Button
         variant="destructive"
         label={confirmLabel}

@@ -1,8 +1,9 @@
-import { HEALTH_CHECK_IDS, HEALTH_CHECK_RULES } from '@sanwen/core';
+import { HEALTH_CHECK_IDS } from '@sanwen/core';
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column, Divider, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
+import { formatHealthRule } from '@/features/stock/health/healthFormat';
 
 export function HealthCheckRules(): ReactElement {
   const { t } = useTranslation('stock');
@@ -14,10 +15,7 @@ export function HealthCheckRules(): ReactElement {
             <Row justifyContent="space-between" flexWrap="wrap" columnGap="$sm">
               <Text fontWeight="700">{t(`health.checks.${checkId}.name`)}</Text>
               <Text variant="small" color="$accent" flexShrink={1}>
-                {t(`health.checks.${checkId}.rule`, {
-                  ...HEALTH_CHECK_RULES[checkId],
-                  thresholdPct: HEALTH_CHECK_RULES[checkId].threshold * 100,
-                })}
+                {formatHealthRule(t, checkId)}
               </Text>
             </Row>
             <Text variant="small" muted>

@@ -56,8 +56,8 @@ export const stock = {
     valuation: 'Its P/E of {{pe}} is at the {{percentile}} of its own history.',
     valuationShort: 'Its P/E of {{pe}} is at the {{percentile}} of a short history.',
     institutions: 'Over {{dayCount}} days, foreign investors {{foreign}} and trusts {{trust}}.',
-    bought: 'net bought {{lots}} lots',
-    sold: 'net sold {{lots}} lots',
+    bought: 'net bought {{lots}}\u00a0lots',
+    sold: 'net sold {{lots}}\u00a0lots',
     flat: 'netted zero',
     incompleteFlows: 'Reports are missing for some of the last {{dayCount}} trading days.',
     health: 'It passes {{passed}} of the 9 financial health checks.',
@@ -88,7 +88,7 @@ export const stock = {
     gaugeSummary: 'Gauge from cheap to expensive, at the {{percentile}}',
     basis: {
       since_2005: 'Among {{days}} trading days with a P/E since {{date}}',
-      since_listing: 'Among {{days}} trading days with a P/E since {{date}}',
+      since_listing: 'Among {{days}} trading days with a P/E since listing, from {{date}}',
       incomplete: 'Among {{days}} days on record from {{date}}; the record is incomplete',
     },
     noPercentile: {

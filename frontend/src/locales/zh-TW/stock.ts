@@ -55,11 +55,11 @@ export const stock: Translations<typeof english> = {
     lastTraded: '最新價格的日期是 {{date}}，價格相關數字計算到當天。',
   },
   evidence: {
-    valuation: '本益比 {{pe}} 倍，位於自身歷史的{{percentile}}。',
+    valuation: '本益比 {{pe}} 倍，位於歷史{{percentile}}。',
     valuationShort: '本益比 {{pe}} 倍，位於{{percentile}}，但歷史較短。',
     institutions: '近 {{dayCount}} 日外資{{foreign}}，投信{{trust}}。',
-    bought: '買超 {{lots}} 張',
-    sold: '賣超 {{lots}} 張',
+    bought: '買超 {{lots}}\u00a0張',
+    sold: '賣超 {{lots}}\u00a0張',
     flat: '買賣超為 0',
     incompleteFlows: '近 {{dayCount}} 個交易日中，部分日期缺少法人資料。',
     health: '9 項財務健檢通過 {{passed}} 項。',
@@ -86,9 +86,9 @@ export const stock: Translations<typeof english> = {
     zones: { cheap: '偏低', fair: '居中', expensive: '偏高' },
     gaugeSummary: '本益比由偏低到偏高的量尺，目前在{{percentile}}',
     basis: {
-      since_2005: '比較 {{date}} 以來有本益比的 {{days}} 個交易日',
-      since_listing: '比較 {{date}} 以來有本益比的 {{days}} 個交易日',
-      incomplete: '比較 {{date}} 起有紀錄的 {{days}} 天，紀錄不完整',
+      since_2005: '比較 {{date}} 以來的 {{days}} 個交易日',
+      since_listing: '比較掛牌後 {{date}} 起的 {{days}} 個交易日',
+      incomplete: '比較 {{date}} 起的 {{days}} 天，紀錄有缺漏',
     },
     noPercentile: {
       not_published: '交易所未公布本益比，通常是因為虧損。',

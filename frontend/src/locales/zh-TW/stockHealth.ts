@@ -33,7 +33,7 @@ export const health: Translations<typeof english> = {
     currentRatio: {
       name: '流動比率',
       rule: '高於 {{thresholdPct}}%',
-      trend: '流動資產 ÷ 流動負債（圖中 1 即 100%）',
+      trend: '流動資產 ÷ 流動負債',
     },
     eps: {
       name: '獲利',

@@ -25,7 +25,9 @@ export function HealthCard({ page, section, title }: SectionProps<'health'>): Re
   return (
     <VerdictSectionCard page={page} topic="health" title={title}>
       <Row gap="$lg">
-        <HealthScoreRing checks={section.checks} summary={score} />
+        <Column accessible role="img" aria-label={score}>
+          <HealthScoreRing checks={section.checks} size={96} />
+        </Column>
         <Column flex={1} gap="$xxs">
           <Text variant="figure">{score}</Text>
           <Text variant="small" muted>

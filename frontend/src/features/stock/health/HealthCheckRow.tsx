@@ -6,7 +6,7 @@ import { Column, Divider, Inset, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useFormat } from '@/hooks/useFormat';
-import { formatHealthFigure, formatHealthPeriod } from './healthFormat';
+import { formatHealthFigure, formatHealthPeriod, formatHealthRule } from './healthFormat';
 import { HealthTrendChart } from './HealthTrendChart';
 import { STATUS_APPEARANCE } from './statusAppearance';
 import { ThresholdBar } from './ThresholdBar';
@@ -47,11 +47,6 @@ export function HealthCheckRow({ check }: { check: HealthCheck }): ReactElement 
   const { id, status, value, note } = check;
   const rule = HEALTH_CHECK_RULES[id];
   const { icon, tone, color } = STATUS_APPEARANCE[status];
-  const ruleText = t(`health.checks.${id}.rule`, {
-    threshold: rule.threshold,
-    thresholdPct: rule.threshold * 100,
-    periodCount: rule.periodCount,
-  });
   return (
     <Column testID={`health-check-${id}`}>
       <Touchable
@@ -74,7 +69,7 @@ export function HealthCheckRow({ check }: { check: HealthCheck }): ReactElement 
           {value !== null && <ThresholdBar value={value} rule={rule} color={color} />}
           <Row gap="$sm" alignItems="flex-start">
             <Text variant="caption" muted flex={1}>
-              {note ? t(`health.notes.${note}`) : ruleText}
+              {note ? t(`health.notes.${note}`) : formatHealthRule(t, id)}
             </Text>
             <Text variant="caption" fontWeight="800" color={color}>
               {t(`health.statuses.${status}`)}

@@ -1,7 +1,6 @@
 import type { HealthCheck } from '@sanwen/core';
 import { arc } from 'd3-shape';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { ChartText } from '@/components/charts/Axes';
 import { COLORS } from '@/constants/tokens';
@@ -12,40 +11,34 @@ const buildSegmentPath = arc().cornerRadius(3);
 
 interface HealthScoreRingProps {
   checks: HealthCheck[];
-  summary: string;
+  size: number;
 }
 
 /** One segment for each check, clockwise. Only a passed segment is solid. */
-export function HealthScoreRing({ checks, summary }: HealthScoreRingProps): ReactElement {
+export function HealthScoreRing({ checks, size }: HealthScoreRingProps): ReactElement {
   const segmentAngle = (2 * Math.PI) / checks.length;
   return (
-    <View accessible role="img" aria-label={summary}>
-      <Svg
-        width={2 * RADIUS}
-        height={2 * RADIUS}
-        viewBox={`${-RADIUS} ${-RADIUS} ${2 * RADIUS} ${2 * RADIUS}`}
-      >
-        {checks.map(({ id, status }, index) => (
-          <Path
-            key={id}
-            d={
-              buildSegmentPath({
-                innerRadius: RADIUS - 12,
-                outerRadius: RADIUS - 1,
-                startAngle: index * segmentAngle,
-                endAngle: (index + 1) * segmentAngle,
-                padAngle: 0.08,
-              }) ?? ''
-            }
-            fill={STATUS_APPEARANCE[status].color}
-            fillOpacity={status === 'pass' ? 1 : 0.18}
-            stroke={status === 'no_data' ? COLORS.dim : STATUS_APPEARANCE[status].color}
-          />
-        ))}
-        <ChartText y={8} textAnchor="middle" fontSize={24} fontWeight="800" fill={COLORS.text}>
-          {`${checks.filter((check) => check.status === 'pass').length}/${checks.length}`}
-        </ChartText>
-      </Svg>
-    </View>
+    <Svg width={size} height={size} viewBox={`${-RADIUS} ${-RADIUS} ${2 * RADIUS} ${2 * RADIUS}`}>
+      {checks.map(({ id, status }, index) => (
+        <Path
+          key={id}
+          d={
+            buildSegmentPath({
+              innerRadius: RADIUS - 12,
+              outerRadius: RADIUS - 1,
+              startAngle: index * segmentAngle,
+              endAngle: (index + 1) * segmentAngle,
+              padAngle: 0.08,
+            }) ?? ''
+          }
+          fill={STATUS_APPEARANCE[status].color}
+          fillOpacity={status === 'pass' ? 1 : 0.18}
+          stroke={status === 'no_data' ? COLORS.dim : STATUS_APPEARANCE[status].color}
+        />
+      ))}
+      <ChartText y={8} textAnchor="middle" fontSize={24} fontWeight="800" fill={COLORS.text}>
+        {`${checks.filter((check) => check.status === 'pass').length}/${checks.length}`}
+      </ChartText>
+    </Svg>
   );
 }

@@ -50,6 +50,12 @@ export function HealthTrendChart({ check }: { check: HealthCheck }): ReactElemen
     return STATUS_APPEARANCE[countsPeriods ? periodStatus : check.status].color;
   }
 
+  function formatTick(value: number): string {
+    if (check.id === 'currentRatio')
+      return formatHealthFigure(t, format, { checkId: check.id, value, unit: rule.trendUnit });
+    return format.formatCompact(value) + (rule.trendUnit === 'percent' ? '%' : '');
+  }
+
   function renderPlot(width: number): ReactElement {
     const plot = getPlotBounds(width, HEIGHT);
     const yScale = createValueScale([0, ...thresholds, ...check.trend.values], plot);
@@ -57,14 +63,7 @@ export function HealthTrendChart({ check }: { check: HealthCheck }): ReactElemen
     return (
       <>
         <Svg width={width} height={HEIGHT}>
-          <ValueAxis
-            plot={plot}
-            yScale={yScale}
-            ticks={yScale.ticks(3)}
-            formatTick={(value) =>
-              format.formatCompact(value) + (rule.trendUnit === 'percent' ? '%' : '')
-            }
-          />
+          <ValueAxis plot={plot} yScale={yScale} ticks={yScale.ticks(3)} formatTick={formatTick} />
           {points.map(({ period, value }, index) => {
             const x = centers[index] ?? 0;
             return (

@@ -47,6 +47,15 @@ export function formatHealthFigure(
   }
 }
 
+export function formatHealthRule(t: TFunction<'stock'>, checkId: HealthCheckId): string {
+  const { threshold, periodCount } = HEALTH_CHECK_RULES[checkId];
+  return t(`health.checks.${checkId}.rule`, {
+    threshold,
+    thresholdPct: threshold * 100,
+    periodCount,
+  });
+}
+
 /** Takes `YYYYQn`, `YYYY-MM` or `YYYY`. */
 export function formatHealthPeriod(format: Formatter, period: string): string {
   return period.includes('-') ? format.formatMonth(period) : period.replace('Q', ' Q');

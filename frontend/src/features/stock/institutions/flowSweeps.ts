@@ -1,5 +1,5 @@
 import { max, min } from 'd3-array';
-import { buildRectanglePath } from '@/components/charts/plotGeometry';
+import { buildRectanglesPath } from '@/components/charts/plotGeometry';
 import type { Sweep } from '@/components/charts/SweepGlow';
 import type { FlowBar } from './flowGeometry';
 
@@ -24,9 +24,7 @@ export function buildFlowSweeps(
     return {
       tone,
       direction: DIRECTIONS[orientation][tone],
-      clipPath: rectangles
-        .map((rectangle) => buildRectanglePath(rectangle, orientation === 'horizontal' ? 3 : 0))
-        .join(''),
+      clipPath: buildRectanglesPath(rectangles, orientation === 'horizontal' ? 3 : 0),
       bounds: {
         left: min(rectangles, ({ left }) => left) ?? 0,
         right: max(rectangles, ({ right }) => right) ?? 0,

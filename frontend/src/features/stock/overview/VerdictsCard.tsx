@@ -2,18 +2,14 @@ import type { StockHeader, StockPage } from '@sanwen/core';
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/Card';
-import { Icon, IconTile } from '@/components/Icon';
-import { Divider, Row } from '@/components/Stack';
+import { Icon } from '@/components/Icon';
+import { Column, Divider, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { VerdictChip } from '@/components/VerdictChip';
-import {
-  getVerdictTone,
-  VERDICT_ICONS,
-  VERDICT_TOPICS,
-  type VerdictTopic,
-} from '@/constants/verdicts';
+import { getVerdictTone, VERDICT_TOPICS, type VerdictTopic } from '@/constants/verdicts';
 import { EVIDENCE_WRITERS } from './evidence';
+import { VerdictGlyph } from './VerdictGlyph';
 
 interface VerdictsCardProps {
   stock: StockHeader;
@@ -29,18 +25,19 @@ function VerdictRow({
   const { t } = useTranslation('stock');
   const question = useTranslation().t(`questions.${topic}`);
   const heading = (
-    <Row gap={10}>
-      <IconTile
-        name={VERDICT_ICONS[topic]}
+    <Row gap="$md">
+      <VerdictGlyph
+        topic={topic}
         tone={getVerdictTone(stock.verdicts[topic])}
-        size={30}
+        page={details?.page}
       />
-      <Text variant="strong" flex={1}>
-        {question}
-      </Text>
-      <Row maxWidth="50%">
-        <VerdictChip testID={`verdict-${topic}`} stock={stock} topic={topic} size="large" />
-      </Row>
+      <Column flex={1} gap={3}>
+        <Text fontWeight="700">{question}</Text>
+        <Row>
+          <VerdictChip testID={`verdict-${topic}`} stock={stock} topic={topic} size="large" />
+        </Row>
+      </Column>
+      {details && <Icon name="chevronRight" size={16} />}
     </Row>
   );
   if (!details) return heading;
@@ -51,12 +48,9 @@ function VerdictRow({
       layout={{ gap: 6 }}
     >
       {heading}
-      <Row gap="$sm">
-        <Text variant="note" color="$softText" flex={1}>
-          {EVIDENCE_WRITERS[topic](t, details.page)}
-        </Text>
-        <Icon name="chevronDown" size={16} />
-      </Row>
+      <Text variant="note" color="$softText">
+        {EVIDENCE_WRITERS[topic](t, details.page)}
+      </Text>
     </Touchable>
   );
 }

@@ -3,11 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/Card';
 import { SignedText } from '@/components/SignedText';
-import { Column, Row } from '@/components/Stack';
-import { Text } from '@/components/Text';
 import { Tile, TileGrid } from '@/components/Tile';
 import { getDirectionTone } from '@/constants/tones';
 import { useFormat } from '@/hooks/useFormat';
+import { Headline } from '../Headline';
 import type { SectionProps } from '../sectionTypes';
 import { Working } from '../Working';
 import { RevenueChart } from './RevenueChart';
@@ -49,21 +48,17 @@ export function RevenueCard({ section, title }: SectionProps<'revenue'>): ReactE
   const month = formatMonth(`${year}-${String(latestMonth).padStart(2, '0')}`);
   return (
     <Card title={title} tone="accent">
-      <Column>
-        <Row flexWrap="wrap" alignItems="baseline" columnGap="$sm">
-          <Text variant="verdict" tabular>
-            {formatTwd(currentTwd)}
-          </Text>
-          {growthPct !== null && (
-            <SignedText variant="value" value={growthPct}>
+      <Headline
+        figure={formatTwd(currentTwd)}
+        caption={growthPct === null ? month : t('revenue.headline', { month })}
+        accessory={
+          growthPct !== null && (
+            <SignedText variant="figure" value={growthPct}>
               {formatPercent(growthPct, GROWTH_FORMAT)}
             </SignedText>
-          )}
-        </Row>
-        <Text variant="note" muted>
-          {growthPct === null ? month : t('revenue.headline', { month })}
-        </Text>
-      </Column>
+          )
+        }
+      />
       <RevenueChart section={section} />
       <TileGrid>
         <ComparisonTile label={t('revenue.yearToDate')} comparison={yearToDate} />

@@ -5,7 +5,7 @@ import Svg, { Circle, Path } from 'react-native-svg';
 import { ChartText, ValueAxis } from '@/components/charts/Axes';
 import { ChartFrame } from '@/components/charts/ChartFrame';
 import { Legend, type LegendItem } from '@/components/charts/Legend';
-import { type Bounds, buildRectanglePath } from '@/components/charts/plotGeometry';
+import { buildRectanglesPath } from '@/components/charts/plotGeometry';
 import { Scrubber } from '@/components/charts/Scrubber';
 import type { TooltipContent } from '@/components/charts/Tooltip';
 import { Column } from '@/components/Stack';
@@ -16,10 +16,6 @@ import { layOutRevenue, REVENUE_CHART_HEIGHT } from './revenueGeometry';
 
 /** Below this chart width, months are labelled by number. */
 const MONTH_NAME_MIN_WIDTH = 420;
-
-function joinBars(bars: Bounds[]): string {
-  return bars.map((bar) => buildRectanglePath(bar, 2)).join('');
-}
 
 interface RevenuePlotProps {
   section: RevenueSection;
@@ -37,8 +33,8 @@ function RevenuePlot({ section, tooltips, width }: RevenuePlotProps): ReactEleme
     <>
       <Svg width={width} height={REVENUE_CHART_HEIGHT}>
         <ValueAxis plot={plot} yScale={yScale} formatTick={(value) => formatCompact(value)} />
-        <Path d={joinBars(previousBars)} fill={COLORS.dim} />
-        <Path d={joinBars(currentBars)} fill={COLORS.accent} />
+        <Path d={buildRectanglesPath(previousBars, 2)} fill={COLORS.dim} />
+        <Path d={buildRectanglesPath(currentBars, 2)} fill={COLORS.accent} />
         {recordMarks.map(({ x, y }) => (
           <Circle key={x} cx={x} cy={y} r={3} fill={COLORS.amber} />
         ))}

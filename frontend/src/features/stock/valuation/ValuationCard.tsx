@@ -8,11 +8,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ZoneGauge } from '@/components/charts/ZoneGauge';
 import { Notice } from '@/components/Notice';
-import { Column } from '@/components/Stack';
-import { Text } from '@/components/Text';
 import { Tile, TileGrid } from '@/components/Tile';
 import { getVerdictTone } from '@/constants/verdicts';
 import { useFormat } from '@/hooks/useFormat';
+import { Headline } from '../Headline';
 import { formatPe, formatPercentile } from '../overview/evidence';
 import type { SectionProps } from '../sectionTypes';
 import { VerdictSectionCard } from '../VerdictSectionCard';
@@ -43,12 +42,7 @@ function PercentileGauge({ percentile, verdict, basis }: PercentileGaugeProps): 
   }));
   return (
     <>
-      <Column>
-        <Text variant="verdict">{headline}</Text>
-        <Text variant="note" muted>
-          {basis}
-        </Text>
-      </Column>
+      <Headline figure={headline} caption={basis} />
       <ZoneGauge
         zones={zones}
         position={percentile}
