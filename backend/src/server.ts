@@ -1,15 +1,13 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { createApp } from './app';
 import { migrateDatabase } from './database/migrate';
+import { createHttpServer } from './http/httpServer';
 import { startJobs } from './jobs/startJobs';
 import type { ServerServices } from './services';
 
 /** How long requests and jobs in progress may take to finish at shutdown. */
 const DRAIN_TIMEOUT_MS = 8000;
-/** Longer than the 60 s that load balancers commonly keep an idle connection. */
-const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 const IDLE_CHECK_INTERVAL_MS = 50;
 
 export interface RunningServer {
@@ -25,7 +23,7 @@ export async function startServer(
 ): Promise<RunningServer> {
   await migrateDatabase(services.pool);
   await startJobs(services);
-  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, createApp(services));
+  const server = createHttpServer(createApp(services));
   await once(server.listen(port, host), 'listening');
 
   async function drainRequests(): Promise<void> {
