@@ -26,7 +26,10 @@ async function openProLists(page: Page) {
 }
 
 async function scrollUntilVisible(page: Page, text: string | RegExp) {
+  test.slow();
   await expect(async () => {
+    // react-native-web renders list batches in idle callbacks, which Chromium defers during input.
+    await page.evaluate(() => new Promise<void>((resolve) => requestIdleCallback(() => resolve())));
     await scrollScreen(page, 1500);
     await expect(page.getByText(text).first()).toBeVisible({ timeout: 300 });
   }).toPass({ intervals: [0] });
