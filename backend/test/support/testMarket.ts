@@ -1,4 +1,4 @@
-/** Builds a small market by hand, and sends it through the real history and publish code. */
+/** Builds a small market and sends it through the real history and publish code. */
 import {
   addDays,
   type Dividend,

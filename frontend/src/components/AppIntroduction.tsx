@@ -1,50 +1,46 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Tone } from '@/constants/tones';
-import { VERDICT_ICONS, VERDICT_TOPICS, type VerdictTopic } from '@/constants/verdicts';
-import { ListRow } from './ListRow';
+import { VERDICT_TOPICS } from '@/constants/verdicts';
 import { Logo } from './Logo';
-import { Column } from './Stack';
+import { QuestionIllustration } from './QuestionIllustration';
+import { Column, Inset, Row } from './Stack';
 import { Text } from './Text';
-
-/** The colours of the logo's three bars. */
-const TOPIC_TONES: Record<VerdictTopic, Tone> = {
-  valuation: 'amber',
-  institutions: 'rise',
-  health: 'accent',
-};
 
 export function QuestionList(): ReactElement {
   const { t } = useTranslation();
   return (
-    <Column>
+    <Column gap="$sm">
       {VERDICT_TOPICS.map((topic) => (
-        <ListRow
-          key={topic}
-          icon={VERDICT_ICONS[topic]}
-          tone={TOPIC_TONES[topic]}
-          title={t(`questions.${topic}`)}
-          detail={t(`questionMethods.${topic}`)}
-        />
+        <Inset key={topic} flexDirection="row" alignItems="center" gap="$md" borderRadius="$panel">
+          <QuestionIllustration topic={topic} />
+          <Column flex={1}>
+            <Text variant="strong">{t(`questions.${topic}`)}</Text>
+            <Text variant="small" muted>
+              {t(`questionMethods.${topic}`)}
+            </Text>
+          </Column>
+        </Inset>
       ))}
     </Column>
   );
 }
 
-/** The app's name and its three questions. */
+/** The app's name and its three questions, centred in the free height. */
 export function AppIntroduction(): ReactElement {
   const { t } = useTranslation();
   return (
-    <Column gap="$lg">
-      <Column gap="$xs">
-        <Logo size={56} />
-        <Text role="heading" aria-level={1} variant="hero" marginTop="$sm">
-          Sanwen 三問
-        </Text>
-        <Text variant="strong" fontWeight="500" muted>
-          {t('tagline')}
-        </Text>
-      </Column>
+    <Column flexGrow={1} justifyContent="center" gap="$lg">
+      <Row gap="$md" paddingHorizontal="$xs">
+        <Logo size={52} />
+        <Column flex={1}>
+          <Text role="heading" aria-level={2} variant="title">
+            Sanwen 三問
+          </Text>
+          <Text variant="note" muted>
+            {t('tagline')}
+          </Text>
+        </Column>
+      </Row>
       <QuestionList />
     </Column>
   );

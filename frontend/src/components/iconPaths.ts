@@ -29,7 +29,6 @@ export const ICON_PATHS = {
   flows: 'M4 8h15 M15 4l4 4-4 4 M20 16H5 M9 12l-4 4 4 4',
   gauge: 'M4.5 18a9 9 0 1 1 15 0 M12 14l4-5',
   globe: `${CIRCLE} M3 12h18 M12 3c-5 5-5 13 0 18c5-5 5-13 0-18`,
-  grid: 'M4 4h9v16H4Z M13 4h7v9h-7 M20 13v7h-7',
   info: `${CIRCLE} M12 11v5.5 M12 7.7v.1`,
   key: 'M3 15.5a4.5 4.5 0 1 0 9 0a4.5 4.5 0 1 0-9 0 M11 12l9-8.5 M16.5 7l3 3',
   list: 'M9 6h11 M9 12h11 M9 18h11 M4.5 6h.1 M4.5 12h.1 M4.5 18h.1',

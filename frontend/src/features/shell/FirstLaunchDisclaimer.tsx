@@ -31,9 +31,7 @@ export function FirstLaunchDisclaimer(): ReactElement | null {
           { paddingTop: insets.top + SPACE.xl, paddingBottom: insets.bottom + SPACE.lg },
         ]}
       >
-        <Column flexGrow={1} justifyContent="center">
-          <AppIntroduction />
-        </Column>
+        <AppIntroduction />
         <Notice title={t('disclaimer.title')} text={t('disclaimer.text')} />
         <Column gap="$xs">
           <Button

@@ -59,7 +59,6 @@ export const common = {
     institutions: 'Net buying and selling by institutions',
     health: 'Nine checks of its financial statements',
   },
-  verdictTopics: { valuation: 'Valuation', institutions: 'Institutions', health: 'Health' },
   verdicts: {
     cheap: 'cheap',
     fair: 'fair',

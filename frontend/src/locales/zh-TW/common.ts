@@ -53,7 +53,6 @@ export const common: Translations<typeof english> = {
     institutions: '三大法人每天的買賣超',
     health: '九項財務健檢，逐項看結果',
   },
-  verdictTopics: { valuation: '估值', institutions: '法人', health: '體質' },
   verdicts: {
     cheap: '本益比偏低',
     fair: '本益比居中',
