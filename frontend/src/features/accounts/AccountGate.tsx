@@ -24,7 +24,7 @@ export function AccountGate({ children }: AccountGateProps): ReactElement {
   if (!isSignedIn) {
     return (
       <Card tone="accent" icon="user" title={t('signedOut.title')} subtitle={t('signedOut.detail')}>
-        <Button label={t('common:actions.signIn')} onPress={() => router.push('/sign-in')} />
+        <Button label={t('common:actions.signIn')} onPress={() => router.navigate('/sign-in')} />
       </Card>
     );
   }

@@ -42,7 +42,7 @@ export function SignInButtons(): ReactElement {
     if (isSignedIn && method === 'passkey' && !session.getState().account?.email) {
       showToast({
         message: t('signIn.emailReminder'),
-        action: { label: t('signIn.addEmail'), onPress: () => router.push('/contact-email') },
+        action: { label: t('signIn.addEmail'), onPress: () => router.navigate('/contact-email') },
       });
     }
   }

@@ -40,7 +40,7 @@ export function SaveActions({ fields, openScenarioId, onSaved }: SaveActionsProp
       <Button
         variant="secondary"
         label={t('scenarios.signIn')}
-        onPress={() => router.push('/sign-in')}
+        onPress={() => router.navigate('/sign-in')}
       />
     );
   }

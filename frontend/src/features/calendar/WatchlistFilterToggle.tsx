@@ -22,7 +22,7 @@ export function WatchlistFilterToggle({
     showToast({
       message: t('signInForWatchlist'),
       kind: 'warning',
-      action: { label: t('common:actions.signIn'), onPress: () => router.push('/sign-in') },
+      action: { label: t('common:actions.signIn'), onPress: () => router.navigate('/sign-in') },
     });
   }
 

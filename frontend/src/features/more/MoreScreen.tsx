@@ -42,7 +42,7 @@ function AccountCard(): ReactElement {
         icon="user"
         title={t('more.signedOut')}
         subtitle={t('more.signedOutDetail', { limit: TIER_FEATURES.free.dailyViewLimit })}
-        onPress={() => router.push('/sign-in')}
+        onPress={() => router.navigate('/sign-in')}
       />
     );
   }
@@ -73,7 +73,7 @@ export function MoreScreen(): ReactElement {
                 tone={tone}
                 title={t(`more.${name}`)}
                 detail={t(`more.${name}Detail`)}
-                onPress={() => router.push(`/${name}`)}
+                onPress={() => router.navigate(`/${name}`)}
               />
             ))}
           </Column>

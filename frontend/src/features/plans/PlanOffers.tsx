@@ -98,7 +98,7 @@ export function PlanOffers({
           />
         </Row>
       ) : (
-        <Button label={t('signInToSubscribe')} onPress={() => router.push('/sign-in')} />
+        <Button label={t('signInToSubscribe')} onPress={() => router.navigate('/sign-in')} />
       )}
     </>
   );

@@ -43,14 +43,14 @@ export function AccountCard({ account }: { account: Account }): ReactElement {
           tone={account.email ? 'accent' : 'amber'}
           title={t('accounts:email.title')}
           detail={account.email ?? t('account.noEmail')}
-          onPress={() => router.push('/contact-email')}
+          onPress={() => router.navigate('/contact-email')}
         />
         <ListRow
           icon="crown"
           tone="purple"
           title={t('common:more.plan', { tier: t(`common:tiers.${tier}`) })}
           detail={planDetail}
-          onPress={() => router.push('/plans')}
+          onPress={() => router.navigate('/plans')}
         />
       </Column>
     </Card>

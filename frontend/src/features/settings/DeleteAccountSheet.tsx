@@ -23,7 +23,7 @@ export function DeleteAccountSheet({ onClose }: { onClose(): void }): ReactEleme
 
   function openPlans(): void {
     onClose();
-    router.push('/plans');
+    router.navigate('/plans');
   }
 
   return (

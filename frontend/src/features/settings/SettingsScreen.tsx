@@ -62,7 +62,7 @@ export function SettingsScreen(): ReactElement {
             icon="document"
             title={t('methodology.title')}
             detail={t('methodology.subtitle')}
-            onPress={() => router.push('/methodology')}
+            onPress={() => router.navigate('/methodology')}
           />
         </Column>
       </Card>

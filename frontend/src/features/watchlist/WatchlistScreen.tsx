@@ -26,7 +26,7 @@ export function WatchlistScreen(): ReactElement {
           tone="amber"
           title={t('signedOut.title')}
           detail={t('empty.detail')}
-          action={{ label: t('common:actions.signIn'), onPress: () => router.push('/sign-in') }}
+          action={{ label: t('common:actions.signIn'), onPress: () => router.navigate('/sign-in') }}
         />
       </TabScreen>
     );
@@ -42,7 +42,7 @@ export function WatchlistScreen(): ReactElement {
               tone="amber"
               title={t('empty.title')}
               detail={t('empty.detail')}
-              action={{ label: t('empty.action'), onPress: () => router.push('/search') }}
+              action={{ label: t('empty.action'), onPress: () => router.navigate('/search') }}
             />
           )}
         </ResourceView>

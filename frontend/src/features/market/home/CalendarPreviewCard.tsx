@@ -17,7 +17,7 @@ import { useShortStockName } from '../shared/useShortStockName';
 const DAY_MAX_FONT_SCALE = 1.3;
 
 function openCalendar(date?: IsoDate): void {
-  router.push({ pathname: '/calendar', params: { date } });
+  router.navigate({ pathname: '/calendar', params: { date } });
 }
 
 function PreviewDay({ day }: { day: CalendarPreview['days'][number] }): ReactElement {

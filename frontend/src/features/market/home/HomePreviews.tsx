@@ -60,7 +60,7 @@ export function HomePreviews({ today }: { today: MarketToday }): ReactElement {
         icon="document"
         title={t('common:more.summary')}
         subtitle={t('streaks.count', { count: today.newStreakCount })}
-        onPress={() => router.push('/summary')}
+        onPress={() => router.navigate('/summary')}
       >
         <SummaryText figures={{ index: today.index, topIndustries: today.topIndustries }} />
       </Card>

@@ -56,7 +56,7 @@ export function LockedProLists({
           icon="crown"
           label={t(isConfirmingPurchase ? 'pro.confirming' : 'pro.upgrade')}
           isBusy={isConfirmingPurchase}
-          onPress={() => router.push('/plans')}
+          onPress={() => router.navigate('/plans')}
         />
       </Card>
     </ScrollView>

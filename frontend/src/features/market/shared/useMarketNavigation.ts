@@ -32,7 +32,7 @@ export function useMarketNavigation(): MarketNavigation {
     },
     openIndustry: (industry, filters = DEFAULT_FLOW_FILTERS) => {
       updateFlowFilters(filters);
-      router.push({ pathname: '/industry/[industry]', params: { industry } });
+      router.navigate({ pathname: '/industry/[industry]', params: { industry } });
     },
   };
 }

@@ -12,7 +12,7 @@ import { STREAK_SIDES } from '../shared/FilterControls';
 export function NewStreaksCard({ summary }: { summary: DailySummary }): ReactElement {
   const { t } = useTranslation(['market', 'common']);
   const openList = (investor?: string): void =>
-    router.push({ pathname: '/streaks', params: { date: summary.asOf, investor } });
+    router.navigate({ pathname: '/streaks', params: { date: summary.asOf, investor } });
   return (
     <Card
       tone="accent"

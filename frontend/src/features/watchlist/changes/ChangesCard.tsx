@@ -27,7 +27,7 @@ export function ChangesCard({ watchlist }: { watchlist: Watchlist }): ReactEleme
       tone="accent"
       title={t('changes.title')}
       subtitle={t('changes.count', { count: sum(entries, (entry) => entry.changes.length) })}
-      onPress={() => router.push('/changes')}
+      onPress={() => router.navigate('/changes')}
     >
       <Column marginBottom={-SPACE.sm}>
         {entries.slice(0, PREVIEW_ENTRY_COUNT).map((entry) => (
