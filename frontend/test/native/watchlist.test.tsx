@@ -1,6 +1,7 @@
 import type { Watchlist, WatchlistItem } from '@sanwen/core';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import axios from 'axios';
+import { router } from 'expo-router';
 import { createMemoryTokenStore } from '../support/memoryTokenStore';
 import { renderApp } from './renderApp';
 
@@ -74,4 +75,17 @@ test('a build without Push explains it and offers no notification switch', async
   );
 
   expect(screen.queryByRole('switch', { name: /Watchlist alerts/ })).toBeNull();
+});
+
+test('signing out with an unsent edit warns that it will be lost', async () => {
+  await renderSignedIn('/watchlist');
+  const row = await screen.findByRole('button', { name: /2317/ }, RENDER_TIMEOUT);
+  await act(async () =>
+    fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName: 'remove' } }),
+  );
+  await act(async () => router.navigate('/settings'));
+
+  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Sign out' })));
+
+  expect(screen.getByText(/watchlist changes aren’t in your account yet/)).toBeOnTheScreen();
 });

@@ -5,18 +5,16 @@ import { Card } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
 import { StackScreen } from '@/components/screen/StackScreen';
 import { Column } from '@/components/Stack';
-import { showToast } from '@/components/Toast';
 import { AccountGate } from '@/features/accounts/AccountGate';
-import { ConfirmationSheet } from '@/features/accounts/ConfirmationSheet';
 import { PushSettings } from '@/features/push/PushSettings';
-import { useIsSignedIn, useSession } from '@/hooks/useSession';
+import { useIsSignedIn } from '@/hooks/useSession';
 import { AccountCard } from './AccountCard';
 import { DeleteAccountSheet } from './DeleteAccountSheet';
 import { DisplayCard } from './DisplayCard';
+import { SignOutSheet } from './SignOutSheet';
 
 function AccountActionsCard(): ReactElement {
   const { t } = useTranslation('settings');
-  const signOut = useSession((state) => state.signOut);
   const [openSheet, setOpenSheet] = useState<'signOut' | 'deletion'>();
   return (
     <Card>
@@ -34,15 +32,7 @@ function AccountActionsCard(): ReactElement {
           onPress={() => setOpenSheet('deletion')}
         />
       </Column>
-      {openSheet === 'signOut' && (
-        <ConfirmationSheet
-          title={t('signOut.title')}
-          detail={t('signOut.detail')}
-          confirmLabel={t('signOut.action')}
-          onConfirm={() => signOut().then(() => showToast({ message: t('signOut.done') }))}
-          onClose={() => setOpenSheet(undefined)}
-        />
-      )}
+      {openSheet === 'signOut' && <SignOutSheet onClose={() => setOpenSheet(undefined)} />}
       {openSheet === 'deletion' && <DeleteAccountSheet onClose={() => setOpenSheet(undefined)} />}
     </Card>
   );

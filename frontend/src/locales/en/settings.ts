@@ -29,6 +29,8 @@ export const settings = {
     title: 'Sign out?',
     detail:
       'Your watchlist and saved stock pages are removed from this phone. Your account keeps the watchlist for when you sign in again.',
+    pendingEdits:
+      'Your latest watchlist changes aren’t in your account yet. Go online before you sign out, or they’ll be lost.',
     done: 'Signed out',
   },
   deletion: {

@@ -30,6 +30,7 @@ export const settings: Translations<typeof english> = {
     action: '登出',
     title: '要登出嗎？',
     detail: '這支手機上的自選股與離線個股頁會清除。自選股仍保留在帳號中，再次登入就會回來。',
+    pendingEdits: '最近的自選股變更還沒同步到帳號。請先連上網路再登出，否則這些變更會遺失。',
     done: '已登出',
   },
   deletion: {
