@@ -2,6 +2,7 @@ import type { Watchlist, WatchlistItem } from '@sanwen/core';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import axios from 'axios';
 import { router } from 'expo-router';
+import type { Push } from '@/features/push/push';
 import { createMemoryTokenStore } from '../support/memoryTokenStore';
 import { renderApp } from './renderApp';
 
@@ -30,21 +31,21 @@ function createItem(code: string): WatchlistItem {
   };
 }
 
-/** Renders `path` signed in and without a `Push`. Only GET /watchlist is answered. */
-async function renderSignedIn(path: string) {
-  const data: Watchlist = {
-    ...STAMP,
-    codes: CODES,
-    items: CODES.map(createItem),
-    recentChanges: [],
-  };
+let serverCodes: string[];
+
+/** Renders `path` signed in. Only GET /watchlist is answered, with `serverCodes`. */
+async function renderSignedIn(path: string, push?: Push) {
+  serverCodes = CODES;
   axios.defaults.adapter = async (config) => {
     if (config.method !== 'get' || config.url !== '/watchlist') return new Promise(() => undefined);
+    const items = serverCodes.map(createItem);
+    const data: Watchlist = { ...STAMP, codes: serverCodes, items, recentChanges: [] };
     return { data, status: 200, statusText: 'OK', headers: {}, config };
   };
   await renderApp(path, {
     apiBaseUrl: 'http://localhost',
     tokenStore: createMemoryTokenStore('token'),
+    push,
   });
 }
 
@@ -88,4 +89,21 @@ test('signing out with an unsent edit warns that it will be lost', async () => {
   await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Sign out' })));
 
   expect(screen.getByText(/watchlist changes aren’t in your account yet/)).toBeOnTheScreen();
+});
+
+test('a digest reloads the watchlist that is already open', async () => {
+  const onReceive = jest.fn();
+  await renderSignedIn('/watchlist', {
+    requestPermission: async () => false,
+    register: async () => null,
+    onReceive,
+  });
+  await screen.findByTestId('watchlist-row-2330', {}, RENDER_TIMEOUT);
+  serverCodes = ['0050'];
+  const [[emitMessage]] = onReceive.mock.calls;
+  const data = { screen: 'watchlist', date: STAMP.asOf };
+
+  await act(async () => emitMessage({ title: 'Digest', data, wasTapped: true }));
+
+  expect(await screen.findByTestId('watchlist-row-0050', {}, RENDER_TIMEOUT)).toBeOnTheScreen();
 });

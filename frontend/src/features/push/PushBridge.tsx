@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '@/components/Toast';
+import { useWatchlistStore } from '@/features/watchlist/useWatchlist';
 import { useIsAppActive } from '@/hooks/useIsAppActive';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useLanguage } from '@/hooks/useLanguage';
@@ -21,6 +22,7 @@ export function PushBridge(): null {
   const { t } = useTranslation('watchlist');
   const { api, services } = useRuntime();
   const { push } = services;
+  const watchlistStore = useWatchlistStore();
   const sessionToken = useSession((state) => state.token);
   const language = useLanguage();
   const isAppActive = useIsAppActive();
@@ -29,6 +31,10 @@ export function PushBridge(): null {
   const handleMessage = useEffectEvent(({ title, data, wasTapped }: ReceivedPush) => {
     const target = pushTargetSchema.safeParse(data).data;
     if (!target) return;
+    // A watchlist screen that already has focus sends no request of its own.
+    if (target.screen === 'watchlist' && sessionToken) {
+      void watchlistStore.getState().reloadWatchlist();
+    }
     if (wasTapped) openTarget(target);
     else
       showToast({

@@ -30,6 +30,8 @@ const EMPTY_WATCHLIST: LocalWatchlist = { syncedCodes: null, pendingEdits: [] };
 interface WatchlistState extends LocalWatchlist {
   isRestored: boolean;
   restoreWatchlist(): Promise<void>;
+  /** Requests the watchlist again, and discards any reply in flight. */
+  reloadWatchlist(): Promise<void>;
   /** Shows `edit` at once and queues it. Resolves to whether the queue was stored on the device. */
   queueEdit(edit: WatchlistEdit): Promise<boolean>;
   /** Sends the queue in order. A refused edit is dropped; any other failure leaves the rest queued. */
@@ -91,9 +93,7 @@ export function createWatchlistStore({
       void saveWatchlist({ pendingEdits, syncedCodes: result.codes });
     }
     // Reloading fetches the added rows, and discards any reply in flight that predates the edits.
-    if (pendingEdits.length === 0) {
-      void resources.getState().reloadResource(getWatchlist, getWatchlist.path, 'firstView');
-    }
+    if (pendingEdits.length === 0) void store.getState().reloadWatchlist();
     return true;
   }
 
@@ -115,6 +115,9 @@ export function createWatchlistStore({
       const isSignedIn = session.getState().token !== null;
       set({ ...(isSignedIn && stored), isRestored: true });
     },
+    reloadWatchlist: () =>
+      resources.getState().reloadResource(getWatchlist, getWatchlist.path, 'firstView'),
+
     queueEdit: (edit) => saveWatchlist({ pendingEdits: appendEdit(get().pendingEdits, edit) }),
     async sendPendingEdits(onRefusal) {
       if (isSending) return;
