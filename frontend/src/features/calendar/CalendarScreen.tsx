@@ -7,6 +7,7 @@ import { StackFrame, StackScreen } from '@/components/screen/StackScreen';
 import { useWatchedCodes } from '@/features/watchlist/useWatchlist';
 import { useFormat } from '@/hooks/useFormat';
 import { useResource } from '@/hooks/useResource';
+import { useIsSignedIn } from '@/hooks/useSession';
 import { CalendarView } from './CalendarView';
 import { WatchlistFilterToggle } from './WatchlistFilterToggle';
 
@@ -17,7 +18,9 @@ export function CalendarScreen(): ReactElement {
   const initialDate = isoDateSchema.safeParse(useLocalSearchParams().date).data;
   const resource = useResource(calendarEndpoints.getMonth);
   const watchedCodes = useWatchedCodes();
-  const [isWatchlistOnly, setIsWatchlistOnly] = useState(false);
+  const isSignedIn = useIsSignedIn();
+  const [isFilterSelected, setIsFilterSelected] = useState(false);
+  const isWatchlistOnly = isFilterSelected && isSignedIn;
 
   if (!resource.data) {
     return (
@@ -30,7 +33,7 @@ export function CalendarScreen(): ReactElement {
     <StackFrame
       title={t('title')}
       subtitle={t('common:asOf', { date: formatDate(resource.data.asOf) })}
-      accessory={<WatchlistFilterToggle isOn={isWatchlistOnly} onChange={setIsWatchlistOnly} />}
+      accessory={<WatchlistFilterToggle isOn={isWatchlistOnly} onChange={setIsFilterSelected} />}
     >
       <CalendarView
         key={initialDate}
