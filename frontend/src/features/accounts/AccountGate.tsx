@@ -1,6 +1,6 @@
 import type { Account } from '@sanwen/core';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -8,6 +8,24 @@ import { Notice } from '@/components/Notice';
 import { SkeletonCard } from '@/components/Skeleton';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useIsSignedIn, useSession } from '@/hooks/useSession';
+
+/** A successful request unmounts it, so a finished request means a failure. */
+function AccountLoader(): ReactElement {
+  const { t } = useTranslation();
+  const refreshAccount = useSession((state) => state.refreshAccount);
+  const [isLoading, setIsLoading] = useState(true);
+
+  useEffect(() => {
+    if (isLoading) void refreshAccount().then(() => setIsLoading(false));
+  }, [isLoading, refreshAccount]);
+
+  if (isLoading) return <SkeletonCard />;
+  return (
+    <Card tone="amber" icon="alert" title={t('states.failed')}>
+      <Button variant="secondary" label={t('actions.retry')} onPress={() => setIsLoading(true)} />
+    </Card>
+  );
+}
 
 interface AccountGateProps {
   children(account: Account): ReactElement;
@@ -29,5 +47,5 @@ export function AccountGate({ children }: AccountGateProps): ReactElement {
     );
   }
   if (isOffline) return <Notice tone="amber" icon="offline" text={t('errors:offline')} />;
-  return <SkeletonCard />;
+  return <AccountLoader />;
 }
