@@ -74,7 +74,7 @@ function createPurchaseStore({ api, deviceCache, session }: Runtime): StoreApi<P
       } catch (error) {
         if (isPermanentRefusal(error)) {
           await saveReceipts(listOtherReceipts(receipt));
-          set({ awaitedTier: null });
+          set({ awaitedTier: null, failureCount: 0 });
         } else {
           set({ failureCount: get().failureCount + 1 });
         }
