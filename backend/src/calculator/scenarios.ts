@@ -5,6 +5,7 @@ import {
   type ScenarioFields,
 } from '@sanwen/core';
 import type pg from 'pg';
+import { lockUser } from '../accounts/users';
 import { type Queryable, queryOne, runInTransaction } from '../database/pool';
 import { ApiError } from '../http/apiError';
 
@@ -34,10 +35,7 @@ export function createScenario(
 ): Promise<Scenario> {
   return runInTransaction(pool, async (client) => {
     // Serialises the user's saves, so that both checks below hold under simultaneous requests.
-    const user = await client.query('SELECT 1 FROM users WHERE id = $1 FOR NO KEY UPDATE', [
-      userId,
-    ]);
-    if (user.rowCount === 0) throw new ApiError('unauthorized', 'The account has been deleted');
+    await lockUser(client, userId);
 
     const scenarios = await listScenarios(client, userId);
     const duplicate = scenarios.find((scenario) => hasSameScenarioFields(scenario, fields));

@@ -1,12 +1,12 @@
 import { applyWatchlistEdit, MAX_WATCHLIST_SIZE, type WatchlistEdit } from '@sanwen/core';
+import { lockUser } from '../accounts/users';
 import { type Queryable, runInTransaction } from '../database/pool';
 import { ApiError } from '../http/apiError';
 import type { BaseServices } from '../services';
 
 /** Locks the user's row, which serialises edits, and then reads the codes in order. */
 async function lockWatchlist(client: Queryable, userId: string): Promise<string[]> {
-  const user = await client.query('SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE', [userId]);
-  if (user.rowCount === 0) throw new ApiError('unauthorized', 'The account has been deleted');
+  await lockUser(client, userId);
   const items = await client.query<{ code: string }>(
     'SELECT code FROM watch_items WHERE user_id = $1 ORDER BY position',
     [userId],
