@@ -4,7 +4,7 @@ import { Button } from '@/components/Button';
 import { ErrorText } from '@/components/ErrorText';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
-import { useActionRunner } from './useActionRunner';
+import { useActionRunner } from '@/hooks/useActionRunner';
 
 interface ConfirmationSheetProps {
   title: string;

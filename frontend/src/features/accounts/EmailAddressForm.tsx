@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { TextField } from '@/components/TextField';
-import { useActionRunner } from './useActionRunner';
+import { useActionRunner } from '@/hooks/useActionRunner';
 import { useContactEmail } from './useContactEmail';
 
 interface EmailAddressFormProps {

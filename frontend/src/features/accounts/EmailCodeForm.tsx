@@ -6,8 +6,8 @@ import { Card } from '@/components/Card';
 import { Row } from '@/components/Stack';
 import { TextField } from '@/components/TextField';
 import { showToast } from '@/components/Toast';
+import { useActionRunner } from '@/hooks/useActionRunner';
 import { goBack } from '@/utils/navigation';
-import { useActionRunner } from './useActionRunner';
 import { useContactEmail } from './useContactEmail';
 
 interface EmailCodeFormProps {

@@ -6,12 +6,12 @@ import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { Column, Row } from '@/components/Stack';
 import { showToast } from '@/components/Toast';
+import { useActionRunner } from '@/hooks/useActionRunner';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useResource } from '@/hooks/useResource';
 import { useRuntime } from '@/services/runtime';
 import { AppleButton } from './AppleButton';
 import { useBrowserAuthenticator } from './browserAuthenticator';
-import { useActionRunner } from './useActionRunner';
 
 interface ActionProps {
   isBusy: boolean;

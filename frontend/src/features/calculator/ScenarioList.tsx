@@ -10,10 +10,10 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { COLORS, SPACE } from '@/constants/tokens';
 import { usePendingAction } from '@/hooks/usePendingAction';
+import { useStockLookup } from '@/hooks/useStockLookup';
 import { formatNumber } from '@/utils/numberFormat';
 import { formatDividend } from './formatDividend';
 import { useScenarios } from './useScenarios';
-import { useStockLookup } from './useStockLookup';
 
 interface ScenarioRowProps {
   scenario: Scenario;

@@ -11,7 +11,7 @@ import { COLORS } from '@/constants/tokens';
 import { SearchField } from '@/features/search/SearchField';
 import { SearchResults } from '@/features/search/SearchResults';
 import { useStockSearch } from '@/features/search/useStockSearch';
-import { useStockLookup } from './useStockLookup';
+import { useStockLookup } from '@/hooks/useStockLookup';
 
 interface StockSheetProps {
   onSelect(code: string): void;

@@ -1,7 +1,7 @@
 import type { CalendarEvent, CalendarEventType, IsoDate } from '@sanwen/core';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/hooks/useFormat';
-import { useLanguage } from '@/hooks/useLanguage';
+import { useShortStockName } from '@/hooks/useShortStockName';
 
 interface CalendarText {
   getDayTitle(date: IsoDate): string;
@@ -14,14 +14,14 @@ interface CalendarText {
 export function useCalendarText(): CalendarText {
   const { t } = useTranslation('calendar');
   const { formatDate, formatMonthDay, formatNumber, formatWeekday } = useFormat();
-  const language = useLanguage();
+  const getName = useShortStockName();
 
   return {
     getDayTitle: (date) => `${formatMonthDay(date)} · ${formatWeekday(date)}`,
     getDaySummary: (counts) =>
       [...counts].map(([type, count]) => t(`counts.${type}`, { count })).join(' · '),
     getEventTitle(event) {
-      const name = language === 'en' ? (event.titleEn ?? event.title) : event.title;
+      const name = getName({ name: event.title, nameEn: event.titleEn });
       return event.code === null ? name : t(`event.${event.type}`, { code: event.code, name });
     },
     getEventNotes(event) {

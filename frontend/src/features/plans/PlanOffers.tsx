@@ -31,7 +31,7 @@ export function PlanOffers({
   const { t } = useTranslation(['plans', 'common']);
   const isSignedIn = useIsSignedIn();
   const { products, hasFailed, reloadProducts } = useProducts(billing);
-  const { activeAction, purchasePlan, restorePurchases, manageSubscription } = useBillingActions(
+  const { pendingAction, purchasePlan, restorePurchases, manageSubscription } = useBillingActions(
     billing,
     onStoreActionSettled,
   );
@@ -58,8 +58,8 @@ export function PlanOffers({
                 <Button
                   variant={tier === 'pro' ? 'primary' : 'secondary'}
                   label={t(`offerActions.${action}`, { plan: t(`common:tiers.${tier}`) })}
-                  isBusy={activeAction === tier}
-                  isDisabled={!product || activeAction !== null}
+                  isBusy={pendingAction === tier}
+                  isDisabled={!product || pendingAction !== undefined}
                   onPress={() => purchasePlan(tier)}
                 />
               )}
@@ -86,14 +86,14 @@ export function PlanOffers({
           <Button
             variant="link"
             label={t('restore')}
-            isBusy={activeAction === 'restore'}
-            isDisabled={activeAction !== null}
+            isBusy={pendingAction === 'restore'}
+            isDisabled={pendingAction !== undefined}
             onPress={restorePurchases}
           />
           <Button
             variant="link"
             label={t('manage')}
-            isDisabled={activeAction !== null}
+            isDisabled={pendingAction !== undefined}
             onPress={manageSubscription}
           />
         </Row>

@@ -1,7 +1,7 @@
 import { isTierAtLeast, type PaidTier } from '@sanwen/core';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '@/components/Toast';
+import { useActionRunner } from '@/hooks/useActionRunner';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { RequestError } from '@/services/requestError';
 import { useRuntime } from '@/services/runtime';
@@ -11,7 +11,7 @@ import { isPermanentRefusal, usePurchaseStore } from './purchaseStore';
 type BillingAction = PaidTier | 'restore' | 'manage';
 
 export interface BillingActions {
-  activeAction: BillingAction | null;
+  pendingAction: BillingAction | undefined;
   purchasePlan(tier: PaidTier): void;
   restorePurchases(): void;
   manageSubscription(): void;
@@ -26,7 +26,9 @@ export function useBillingActions(
   const getErrorMessage = useErrorMessage();
   const { session } = useRuntime();
   const purchaseStore = usePurchaseStore();
-  const [activeAction, setActiveAction] = useState<BillingAction | null>(null);
+  const { pendingAction, runAction } = useActionRunner<BillingAction>((message) =>
+    showToast({ message, kind: 'warning' }),
+  );
 
   async function getAccountId(): Promise<string> {
     if (!session.getState().account) await session.getState().refreshAccount();
@@ -70,27 +72,24 @@ export function useBillingActions(
       : getErrorMessage(error);
   }
 
-  function runAction(
-    action: BillingAction,
-    work: Promise<void>,
+  function runStoreAction(
+    name: BillingAction,
+    action: () => Promise<void>,
     storeFailureMessage: string,
   ): void {
-    setActiveAction(action);
-    void work
-      .catch((error: unknown) =>
-        showToast({ message: describeFailure(error, storeFailureMessage), kind: 'warning' }),
-      )
-      .then(() => {
-        setActiveAction(null);
-        return onSettled();
-      });
+    runAction(
+      name,
+      () => action().finally(() => void onSettled()),
+      (error) => describeFailure(error, storeFailureMessage),
+    );
   }
 
   return {
-    activeAction,
-    purchasePlan: (tier) => runAction(tier, purchasePlan(tier), t('outcomes.failed')),
+    pendingAction,
+    purchasePlan: (tier) => runStoreAction(tier, () => purchasePlan(tier), t('outcomes.failed')),
     restorePurchases: () =>
-      runAction('restore', restorePurchases(), t('outcomes.storeUnreachable')),
-    manageSubscription: () => runAction('manage', billing.manage(), t('outcomes.storeUnreachable')),
+      runStoreAction('restore', restorePurchases, t('outcomes.storeUnreachable')),
+    manageSubscription: () =>
+      runStoreAction('manage', () => billing.manage(), t('outcomes.storeUnreachable')),
   };
 }

@@ -1,7 +1,7 @@
 import type { IndustryFlow, IndustryStock } from '@sanwen/core';
 import { useTranslation } from 'react-i18next';
 import { useIndustryName } from '@/hooks/useIndustryName';
-import { useShortStockName } from '../shared/useShortStockName';
+import { useShortStockName } from '@/hooks/useShortStockName';
 import type { TreemapItem } from './Treemap';
 
 export function useIndustryTreemapItems(industries: IndustryFlow[]): TreemapItem[] {

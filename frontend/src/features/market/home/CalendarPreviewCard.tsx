@@ -10,8 +10,8 @@ import { Touchable } from '@/components/Touchable';
 import { EVENT_APPEARANCES } from '@/features/calendar/eventAppearances';
 import { useCalendarText } from '@/features/calendar/useCalendarText';
 import { useFormat } from '@/hooks/useFormat';
+import { useShortStockName } from '@/hooks/useShortStockName';
 import { useTones } from '@/hooks/useTones';
-import { useShortStockName } from '../shared/useShortStockName';
 
 /** Seven columns leave no room for larger text. */
 const DAY_MAX_FONT_SCALE = 1.3;

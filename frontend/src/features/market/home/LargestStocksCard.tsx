@@ -8,8 +8,8 @@ import { Text } from '@/components/Text';
 import { TileGrid } from '@/components/Tile';
 import { Touchable } from '@/components/Touchable';
 import { useFormat } from '@/hooks/useFormat';
+import { useShortStockName } from '@/hooks/useShortStockName';
 import { openStock } from '@/utils/navigation';
-import { useShortStockName } from '../shared/useShortStockName';
 
 const TILE_LAYOUT = {
   flexGrow: 1,

@@ -6,9 +6,9 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { getDirectionTone } from '@/constants/tones';
 import { useFormat } from '@/hooks/useFormat';
+import { useShortStockName } from '@/hooks/useShortStockName';
 import { openStock } from '@/utils/navigation';
 import { RowBar } from '../shared/RowBar';
-import { useShortStockName } from '../shared/useShortStockName';
 
 interface RankingPreviewColumnProps {
   title: string;

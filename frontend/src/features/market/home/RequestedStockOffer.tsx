@@ -1,22 +1,21 @@
-import { searchEndpoints } from '@sanwen/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/IconButton';
 import { ListRow } from '@/components/ListRow';
 import { Column, Row } from '@/components/Stack';
 import { COLORS } from '@/constants/tokens';
-import { useResource } from '@/hooks/useResource';
 import { useSession } from '@/hooks/useSession';
+import { useShortStockName } from '@/hooks/useShortStockName';
+import { useStockLookup } from '@/hooks/useStockLookup';
 import { openStock } from '@/utils/navigation';
-import { useShortStockName } from '../shared/useShortStockName';
 
 /** Offers the stock instead of opening it, because opening it spends one of the day's views. */
 export function RequestedStockOffer({ code }: { code: string }): ReactElement {
   const { t } = useTranslation(['market', 'common']);
   const getStockName = useShortStockName();
   const setRequestedStockCode = useSession((state) => state.setRequestedStockCode);
-  const stocks = useResource(searchEndpoints.listStocks).data?.stocks;
-  const stock = stocks?.find((candidate) => candidate.code === code);
+  const findStock = useStockLookup();
+  const stock = findStock(code);
   return (
     <Row
       testID="requested-stock"

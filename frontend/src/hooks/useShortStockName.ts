@@ -1,5 +1,5 @@
 import type { StockQuote } from '@sanwen/core';
-import { useLanguage } from '@/hooks/useLanguage';
+import { useLanguage } from './useLanguage';
 
 /** Returns a function that picks one of a stock's names, for a space that fits only one. */
 export function useShortStockName(): (stock: Pick<StockQuote, 'name' | 'nameEn'>) => string {

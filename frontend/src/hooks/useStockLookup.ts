@@ -1,5 +1,5 @@
 import { type ListedStock, searchEndpoints } from '@sanwen/core';
-import { useResource } from '@/hooks/useResource';
+import { useResource } from './useResource';
 
 /** Returns a function that finds a stock in the list stored on the device. */
 export function useStockLookup(): (code: string) => ListedStock | undefined {
