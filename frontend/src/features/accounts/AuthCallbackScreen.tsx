@@ -5,9 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { Logo } from '@/components/Logo';
 import { Column } from '@/components/Stack';
-import { showToast } from '@/components/Toast';
 import { COLORS } from '@/constants/tokens';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useErrorToast } from '@/hooks/useErrorToast';
 import { goBack } from '@/utils/navigation';
 import { type RedirectParams, useBrowserAuthenticator } from './browserAuthenticator';
 
@@ -16,10 +15,8 @@ export function AuthCallbackScreen(): ReactElement {
   const { t } = useTranslation();
   const { code, state, error } = useLocalSearchParams<RedirectParams>();
   const authenticator = useBrowserAuthenticator();
-  const getErrorMessage = useErrorMessage();
-  const showFailure = useEffectEvent((failure: unknown) =>
-    showToast({ message: getErrorMessage(failure), kind: 'warning' }),
-  );
+  const showErrorToast = useErrorToast();
+  const showFailure = useEffectEvent((failure: unknown) => showErrorToast(failure));
 
   useEffect(() => {
     // In a popup, the window that opened it handles the redirect.

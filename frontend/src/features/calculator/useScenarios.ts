@@ -1,7 +1,7 @@
 import { calculatorEndpoints, type Scenario, type ScenarioFields } from '@sanwen/core';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '@/components/Toast';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useErrorToast } from '@/hooks/useErrorToast';
 import { type Resource, useResource } from '@/hooks/useResource';
 import { useRuntime } from '@/services/runtime';
 
@@ -16,7 +16,7 @@ interface Scenarios {
 export function useScenarios(): Scenarios {
   const { t } = useTranslation('calculator');
   const { api } = useRuntime();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const list = useResource(calculatorEndpoints.listScenarios);
 
   async function reportWrite(
@@ -26,7 +26,7 @@ export function useScenarios(): Scenarios {
     try {
       await write;
     } catch (error) {
-      showToast({ message: getErrorMessage(error), kind: 'warning' });
+      showErrorToast(error);
       void list.refresh();
       return false;
     }

@@ -1,8 +1,7 @@
 import { MINUTE_MS } from '@sanwen/core';
 import { useEffect, useEffectEvent } from 'react';
 import { useStore } from 'zustand';
-import { showToast } from '@/components/Toast';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useErrorToast } from '@/hooks/useErrorToast';
 import { useIsAppActive } from '@/hooks/useIsAppActive';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { isPermanentRefusal, usePurchaseStore } from './purchaseStore';
@@ -15,14 +14,14 @@ export function ReceiptSync(): null {
   const purchaseStore = usePurchaseStore();
   const { undeliveredReceipts, isDelivering, failureCount, loadStoredReceipts, deliverReceipt } =
     useStore(purchaseStore);
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const isAppActive = useIsAppActive();
   const isOffline = useIsOffline();
   const nextReceipt =
     isAppActive && !isOffline && !isDelivering ? undeliveredReceipts[0] : undefined;
 
   const reportFailure = useEffectEvent((error: unknown) => {
-    if (isPermanentRefusal(error)) showToast({ message: getErrorMessage(error), kind: 'warning' });
+    if (isPermanentRefusal(error)) showErrorToast(error);
   });
 
   useEffect(() => {

@@ -8,6 +8,7 @@ import { Column } from '@/components/Stack';
 import { SwitchRow } from '@/components/SwitchRow';
 import { showToast } from '@/components/Toast';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useErrorToast } from '@/hooks/useErrorToast';
 import { useIsAppActive } from '@/hooks/useIsAppActive';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useResource } from '@/hooks/useResource';
@@ -22,6 +23,7 @@ function PushSwitches({ push }: { push: Push }): ReactElement {
   const language = useLanguage();
   const isAppActive = useIsAppActive();
   const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const resource = useResource(pushEndpoints.getPushOptIns);
   const [pendingOptIns, setPendingOptIns] = useState<Partial<PushOptIns>>();
   const [hasPermission, setHasPermission] = useState(true);
@@ -36,10 +38,6 @@ function PushSwitches({ push }: { push: Push }): ReactElement {
       () => undefined,
     );
   }, [push, isAppActive]);
-
-  function showFailure(error: unknown): void {
-    showToast({ message: getErrorMessage(error), kind: 'warning' });
-  }
 
   /** Returns false, after telling the user, when permission is denied. */
   async function registerDevice(): Promise<boolean> {
@@ -62,7 +60,7 @@ function PushSwitches({ push }: { push: Push }): ReactElement {
   function changeOptIn(topic: PushTopic, isOn: boolean): void {
     setPendingOptIns({ [topic]: isOn });
     void saveOptIn(topic, isOn)
-      .catch(showFailure)
+      .catch(showErrorToast)
       .finally(() => setPendingOptIns(undefined));
   }
 
@@ -90,7 +88,7 @@ function PushSwitches({ push }: { push: Push }): ReactElement {
           <Button
             variant="secondary"
             label={t('push.allow')}
-            onPress={() => void registerDevice().catch(showFailure)}
+            onPress={() => void registerDevice().catch(showErrorToast)}
           />
         </>
       )}

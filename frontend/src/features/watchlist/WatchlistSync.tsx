@@ -1,8 +1,7 @@
 import { watchlistEndpoints } from '@sanwen/core';
 import { useEffect, useEffectEvent } from 'react';
 import { useStore } from 'zustand';
-import { showToast } from '@/components/Toast';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useErrorToast } from '@/hooks/useErrorToast';
 import { useIsAppActive } from '@/hooks/useIsAppActive';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useIsSignedIn } from '@/hooks/useSession';
@@ -16,15 +15,13 @@ export function WatchlistSync(): null {
   const { resources } = useRuntime();
   const { isRestored, pendingEdits, restoreWatchlist, sendPendingEdits } =
     useStore(useWatchlistStore());
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const isSignedIn = useIsSignedIn();
   const isAppActive = useIsAppActive();
   const isOffline = useIsOffline();
   const canSync = isRestored && isSignedIn && isAppActive && !isOffline;
 
-  const sendEdits = useEffectEvent(() =>
-    sendPendingEdits((error) => showToast({ message: getErrorMessage(error), kind: 'warning' })),
-  );
+  const sendEdits = useEffectEvent(() => sendPendingEdits(showErrorToast));
 
   useEffect(() => {
     void restoreWatchlist();
