@@ -9,12 +9,12 @@ import { useIsOffline } from '@/hooks/useIsOffline';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useSession } from '@/hooks/useSession';
 import { useRuntime } from '@/services/runtime';
+import { openTab } from '@/utils/openTab';
 import type { ReceivedPush } from './push';
 
 function openTarget({ screen, date }: PushTarget): void {
   if (screen === 'summary') router.navigate(`/summary?date=${date}`);
-  else if (router.canDismiss()) router.dismissTo('/watchlist');
-  else router.navigate('/watchlist');
+  else openTab('/watchlist');
 }
 
 /** Keeps this device's token and language current on the server, and handles received messages. */

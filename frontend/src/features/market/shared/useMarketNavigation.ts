@@ -1,5 +1,6 @@
 import type { IndustryFlowFilters, RankingFilters } from '@sanwen/core';
 import { router } from 'expo-router';
+import { openTab } from '@/utils/openTab';
 import {
   DEFAULT_FLOW_FILTERS,
   DEFAULT_RANKING_FILTERS,
@@ -11,11 +12,6 @@ interface MarketNavigation {
   openRankings(filters?: RankingFilters): void;
   openMoneyFlow(): void;
   openIndustry(industry: string, filters?: IndustryFlowFilters): void;
-}
-
-function openTab(path: '/rankings' | '/flows'): void {
-  if (router.canDismiss()) router.dismissTo(path);
-  else router.navigate(path);
 }
 
 export function useMarketNavigation(): MarketNavigation {
