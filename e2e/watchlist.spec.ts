@@ -1,10 +1,12 @@
 import type { Locator, Page } from '@playwright/test';
 import { SAMPLE_CODES } from '../dev/sampleMarket/profiles/scenarios';
 import { expect, test } from './support/fixtures';
+import { startTouch } from './support/touch';
 import { createWatchlistClient } from './support/watchlist';
 
-const GESTURE_STEP_COUNT = 20;
-const FRAME_MS = 16;
+const POINTER_STEP_COUNT = 20;
+/** A drag starts in the handle's `onPressIn`, which must run before the first move. */
+const PRESS_DURATION_MS = 240;
 
 let server: ReturnType<typeof createWatchlistClient>;
 
@@ -22,21 +24,11 @@ async function expectRows(page: Page, codes: string[]) {
 async function dragByTouch(target: Locator, offset: { x: number; y: number }) {
   const page = target.page();
   await target.tap({ trial: true });
-  const box = (await target.boundingBox())!;
-  const session = await page.context().newCDPSession(page);
-  for (let step = 0; step <= GESTURE_STEP_COUNT; step++) {
-    const progress = step / GESTURE_STEP_COUNT;
-    const point = {
-      x: box.x + box.width / 2 + offset.x * progress,
-      y: box.y + box.height / 2 + offset.y * progress,
-    };
-    await session.send('Input.dispatchTouchEvent', {
-      type: step === 0 ? 'touchStart' : 'touchMove',
-      touchPoints: [point],
-    });
-    await page.waitForTimeout(step === 0 ? 15 * FRAME_MS : FRAME_MS);
-  }
-  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  const touch = await startTouch(target);
+  await page.waitForTimeout(PRESS_DURATION_MS);
+  await touch.moveBy(offset.x, offset.y);
+  await page.evaluate(() => new Promise(requestAnimationFrame));
+  await touch.end();
 }
 
 async function starStock(page: Page, code: string) {
@@ -115,7 +107,7 @@ test.describe('signed in', () => {
     const box = (await getRow(page, '2330').boundingBox())!;
 
     await page.mouse.down();
-    await page.mouse.move(box.x, box.y + box.height / 2, { steps: GESTURE_STEP_COUNT });
+    await page.mouse.move(box.x, box.y + box.height / 2, { steps: POINTER_STEP_COUNT });
     await page.mouse.up();
 
     await expectRows(page, ['2317']);
