@@ -70,7 +70,7 @@ export async function deleteSession(database: Queryable, token: string): Promise
   await database.query('DELETE FROM sessions WHERE token_hash = $1', [hashToken(token)]);
 }
 
-/** Ends every session of the user, and voids the authorization codes that would open new ones. */
+/** Deletes every session of `userId`, and the authorization codes that could create new ones. */
 export async function deleteUserSessions(database: Queryable, userId: string): Promise<void> {
   await database.query('DELETE FROM authorization_codes WHERE user_id = $1', [userId]);
   await database.query('DELETE FROM sessions WHERE user_id = $1', [userId]);

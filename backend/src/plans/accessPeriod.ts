@@ -1,7 +1,7 @@
 import { DAY_MS } from '@sanwen/core';
 import type { Subscription } from './store';
 
-/** Bounds how long a refund goes unnoticed when its notification is lost. */
+/** The maximum delay before a refund is detected when its notification is lost. */
 const RECHECK_INTERVAL_MS = DAY_MS;
 
 export interface AccessPeriod {

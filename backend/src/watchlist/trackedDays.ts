@@ -7,7 +7,7 @@ import {
 } from '@sanwen/core';
 import type { Queryable } from '../database/pool';
 
-/** What one trading day showed, as far as changes are detected in it. */
+/** One trading day's baseline for change detection. */
 export interface TrackedDay {
   date: IsoDate;
   stockStates: Record<string, TrackedStockState>;

@@ -6,7 +6,7 @@ export function sumDecimals(values: readonly number[]): Big {
   return values.reduce((total, value) => total.plus(value), new Big(0));
 }
 
-/** Drops the residue of buyback adjustments, so that a declared 6.000035 reads 6. */
+/** Rounds off buyback adjustments, so that a declared `cashPerShare` of 6.000035 becomes 6. */
 export function roundDividend(cashPerShare: Big | number): number {
   return new Big(cashPerShare).round(DIVIDEND_DECIMAL_PLACES).toNumber();
 }

@@ -15,7 +15,7 @@ export interface TradingCalendar {
   holidays: Holiday[];
 }
 
-/** The record decides for the dates that it covers; weekdays and the schedule decide elsewhere. */
+/** Uses `recordedDays` for the dates that they cover, and weekdays minus `holidays` elsewhere. */
 export function isMarketOpen({ recordedDays, holidays }: TradingCalendar, date: IsoDate): boolean {
   const index = bisectLeft(recordedDays, date);
   const previousDay = recordedDays[index - 1];

@@ -28,7 +28,7 @@ interface InvestorActivity {
   totals: Record<MarketWindow | typeof NEW_STREAK_DAYS, FlowTotal | null>;
 }
 
-/** What the market figures need to know about one security listed on TWSE or TPEx. */
+/** The inputs to the market figures for one security listed on TWSE or TPEx. */
 export interface MarketStock {
   quote: StockQuote;
   market: Market;

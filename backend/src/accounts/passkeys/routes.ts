@@ -38,7 +38,7 @@ function mountRegistrationRoutes(router: EndpointRouter, services: BaseServices)
     return attempt;
   }
 
-  /** Signs out whoever holds the lost device, and notifies the contact address. */
+  /** Revokes every session of `userId`, and notifies the contact address. */
   async function secureRecoveredAccount(transaction: Queryable, userId: string): Promise<void> {
     const { email } = await lockUser(transaction, userId);
     await deleteUserSessions(transaction, userId);

@@ -16,7 +16,7 @@ export function createRegistrationOptions(
   userHandle: string,
   now: Date,
 ): Promise<PublicKeyCredentialCreationOptionsJSON> {
-  // Accounts have no user name. The date tells two passkeys apart in the system's picker.
+  // Accounts have no user name. The date distinguishes two passkeys in the system's picker.
   const passkeyName = `Sanwen 三問 ${getTaipeiDate(now)}`;
   return generateRegistrationOptions({
     rpID: publicUrl.hostname,

@@ -31,7 +31,7 @@ interface AccountGateProps {
   children(account: Account): ReactElement;
 }
 
-/** Renders `children` once the account is known, and otherwise says why it is not. */
+/** Renders `children` once the account is loaded, and otherwise its signed-out or loading state. */
 export function AccountGate({ children }: AccountGateProps): ReactElement {
   const { t } = useTranslation(['accounts', 'common', 'errors']);
   const account = useSession((state) => state.account);

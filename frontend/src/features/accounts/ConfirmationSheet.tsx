@@ -16,7 +16,7 @@ interface ConfirmationSheetProps {
   children?: ReactNode;
 }
 
-/** Asks before a destructive action. */
+/** Requests confirmation of a destructive action. */
 export function ConfirmationSheet({
   title,
   detail,

@@ -18,7 +18,7 @@ import { RequestError } from '@/services/requestError';
 import { createRuntimeHook, type Runtime } from '@/services/runtime';
 import { readStoredValue } from '@/services/storage';
 
-/** Stored because Android may end the app's process while the browser is in front. */
+/** Stored because Android may kill the app's process while the browser is in the foreground. */
 const PENDING_REQUEST_KEY = 'pendingAuthorization';
 const pendingRequestSchema = z.object({
   method: signInMethodSchema,

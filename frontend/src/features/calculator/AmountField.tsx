@@ -6,7 +6,7 @@ import { TextField } from '@/components/TextField';
 import { formatNumber } from '@/utils/numberFormat';
 
 const MAX_TEXT_LENGTH = 24;
-/** Typing "0.8" passes through the invalid "0", so an error waits for a pause. */
+/** Typing "0.8" passes through the invalid "0", so errors are debounced. */
 const ERROR_DELAY_MS = 700;
 
 interface AmountFieldProps {
@@ -40,7 +40,7 @@ export function AmountField({
     return t(`fieldErrors.${error}`, { min, max: formatNumber(max), decimalPlaces });
   }
 
-  const hasPausedOnError = getErrorMessage(debouncedText) !== undefined;
+  const hasDebouncedError = getErrorMessage(debouncedText) !== undefined;
   return (
     <TextField
       label={t(`fields.${field}.label`)}
@@ -51,7 +51,7 @@ export function AmountField({
       maxLength={MAX_TEXT_LENGTH}
       value={text}
       hint={hint}
-      error={hasPausedOnError ? getErrorMessage(text) : undefined}
+      error={hasDebouncedError ? getErrorMessage(text) : undefined}
       onChangeText={onChangeText}
       onFocus={() => onFocus(field)}
     />

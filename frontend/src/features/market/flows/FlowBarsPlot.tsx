@@ -94,7 +94,7 @@ interface FlowBarsPlotProps {
   height: number;
 }
 
-/** The picture behind the rows of `FlowBars`. */
+/** The graphics layer behind the rows of `FlowBars`. */
 export function FlowBarsPlot({
   layout: { axisX, bars },
   width,

@@ -7,7 +7,7 @@ interface FlowTotal {
   netAmount: number | null;
 }
 
-/** Returns a function that words a flow in each metric, signed and with its unit. */
+/** Returns a function that formats a flow in each metric, signed and with its unit. */
 export function useFlowLabels(): (total: FlowTotal) => Record<RankingMetric, string> {
   const { t } = useTranslation('market');
   const { formatLots, formatTwd } = useFormat();

@@ -11,13 +11,16 @@ import type { Formatter } from '@/utils/formatter';
 export type SummaryFigures = Pick<DailySummary, 'index' | 'topIndustries'> &
   Partial<Pick<DailySummary, 'breadth' | 'instTotals'>>;
 
-interface Wording {
+interface Localization {
   t: TFunction<'market'>;
   format: Formatter;
   getIndustryName(industry: string): string;
 }
 
-function describeIndex({ close, change, changePct }: IndexQuote, { t, format }: Wording): string {
+function describeIndex(
+  { close, change, changePct }: IndexQuote,
+  { t, format }: Localization,
+): string {
   const figures = {
     close: format.formatNumber(close, { digits: 2 }),
     points: format.formatNumber(Math.abs(change ?? 0), { digits: 2 }),
@@ -28,7 +31,7 @@ function describeIndex({ close, change, changePct }: IndexQuote, { t, format }: 
   return t(change > 0 ? 'summary.sentences.indexUp' : 'summary.sentences.indexDown', figures);
 }
 
-function describeInstitutions(totals: InstitutionTotals, { t, format }: Wording): string {
+function describeInstitutions(totals: InstitutionTotals, { t, format }: Localization): string {
   const clauses = mapInvestors((investor) => {
     const amount = totals[investor];
     const side = amount > 0 ? 'bought' : 'sold';
@@ -45,7 +48,7 @@ function describeInstitutions(totals: InstitutionTotals, { t, format }: Wording)
 
 function describeIndustries(
   industries: TopIndustries,
-  { t, getIndustryName }: Wording,
+  { t, getIndustryName }: Localization,
 ): string | null {
   const [bought, sold] = [industries.bought[0], industries.sold[0]].map(
     (row) => row && getIndustryName(row.industry),
@@ -55,19 +58,19 @@ function describeIndustries(
   return sold ? t('summary.sentences.industrySold', { sold }) : null;
 }
 
-/** States the day's figures. A figure that is missing loses its sentence. */
-export function buildSummaryParagraph(figures: SummaryFigures, wording: Wording): string {
+/** Builds one sentence for each of `figures`, and omits those that are missing. */
+export function buildSummaryParagraph(figures: SummaryFigures, localization: Localization): string {
   const { index, breadth, instTotals, topIndustries } = figures;
-  const { t, format } = wording;
+  const { t, format } = localization;
   return [
-    index && describeIndex(index, wording),
+    index && describeIndex(index, localization),
     breadth &&
       t('summary.sentences.breadth', {
         advancers: format.formatNumber(breadth.advancers),
         decliners: format.formatNumber(breadth.decliners),
       }),
-    instTotals && describeInstitutions(instTotals, wording),
-    describeIndustries(topIndustries, wording),
+    instTotals && describeInstitutions(instTotals, localization),
+    describeIndustries(topIndustries, localization),
   ]
     .filter(Boolean)
     .join(t('summary.sentenceSeparator'));
