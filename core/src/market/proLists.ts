@@ -3,7 +3,7 @@ import type { MarketStock } from './marketStock';
 import { sortRowsDescending } from './ordering';
 import type { ProListPage, ProListRow } from './replies';
 
-export const PRO_LIST_PAGE_SIZE = 100;
+const PRO_LIST_PAGE_SIZE = 100;
 
 type ProListValues = Pick<ProListRow, 'value' | 'secondaryValue'>;
 

@@ -3,14 +3,14 @@ import type { MarketStock } from './marketStock';
 import { sortRowsDescending } from './ordering';
 import type { RankingRow } from './replies';
 
-export const RANKING_ROW_LIMIT = 50;
+const RANKING_ROW_LIMIT = 50;
 
 export function isStreakRanking(type: RankingType): boolean {
   return type === 'buy_streak' || type === 'sell_streak';
 }
 
 /** Returns 1 for a ranking of buying and -1 for a ranking of selling. */
-export function getRankingSign(type: RankingType): 1 | -1 {
+function getRankingSign(type: RankingType): 1 | -1 {
   return type === 'net_buy' || type === 'buy_streak' ? 1 : -1;
 }
 

@@ -161,7 +161,7 @@ export type TopIndustries = z.infer<typeof topIndustriesSchema>;
 
 const streakCountsSchema = z.object({ buying: z.number(), selling: z.number() });
 
-export const dailySummarySchema = editionStampSchema.extend({
+const dailySummarySchema = editionStampSchema.extend({
   ...marketDaySchema.shape,
   topIndustries: topIndustriesSchema,
   topNetBuys: z.array(rankingRowSchema),

@@ -9,7 +9,7 @@ export const CHANGE_WINDOW_DAYS = 7;
 const { valuation, institutions, health } = verdictsSchema.shape;
 
 /** One difference in a stock since the previous trading day. Listed in order of importance. */
-export const stockChangeSchema = z.discriminatedUnion('type', [
+const stockChangeSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('valuation'), before: valuation, after: valuation }),
   z.object({ type: z.literal('institutions'), before: institutions, after: institutions }),
   z.object({ type: z.literal('health'), before: health, after: health }),
