@@ -65,7 +65,9 @@ test("signing out removes the user's data from the device", async ({ page, signI
 
   await signOut(page);
 
-  expect(await readStorage()).not.toMatch(new RegExp(`${token}|user:|/snapshot`));
+  expect(await readStorage()).not.toMatch(/user:|\/snapshot/);
+  // The token stays stored until the server has revoked its session.
+  await expect.poll(readStorage).not.toContain(token);
 });
 
 test.describe('contact e-mail', () => {
