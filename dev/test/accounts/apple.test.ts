@@ -50,7 +50,7 @@ async function getRedirectUrl(fields: object) {
   return load((await postCallback(fields)).text)('#app-link').attr('href')!;
 }
 
-async function authorize(email: string, query: object = {}) {
+async function authorizeAppleAccount(email: string, query: object = {}) {
   const attempt = await client.openAttempt({ method: 'apple', ...query });
   const callbackFields = await answerConsentPage(attempt, email);
   const redirectUrl = await getRedirectUrl(callbackFields);
@@ -59,7 +59,7 @@ async function authorize(email: string, query: object = {}) {
 }
 
 async function signIn(email: string) {
-  return client.exchangeGrant('/auth/apple', (await authorize(email)).grant);
+  return client.exchangeGrant('/auth/apple', (await authorizeAppleAccount(email)).grant);
 }
 
 test('lists Apple as a sign-in method', async () => {
@@ -93,7 +93,7 @@ test.each([
   ['a wrong signature', { usesUnpublishedKey: true }],
 ])('refuses an ID token with %s', async (_name, faults) => {
   await setAppleFaults(faults);
-  const { error, grant } = await authorize('refused@example.com');
+  const { error, grant } = await authorizeAppleAccount('refused@example.com');
   expect({ error, code: grant.code }).toEqual({ error: 'server_error', code: null });
 });
 
@@ -105,7 +105,7 @@ test.each(['', 'state=%00', 'state=a&state=b'])(
 );
 
 test('refuses a replayed callback', async () => {
-  const { callbackFields } = await authorize('replayed@example.com');
+  const { callbackFields } = await authorizeAppleAccount('replayed@example.com');
   expect((await postCallback(callbackFields)).status).toBe(400);
 });
 
@@ -125,12 +125,14 @@ test('tells the app that the user cancelled', async () => {
 });
 
 test('creates no account while reauthenticating', async () => {
-  const { error } = await authorize('unknown@example.com', { intent: 'reauthenticate' });
+  const { error } = await authorizeAppleAccount('unknown@example.com', {
+    intent: 'reauthenticate',
+  });
   expect(error).toBe('account_mismatch');
 });
 
 test('logs no code, state or address', async () => {
-  const { callbackFields, grant } = await authorize('private@example.com');
+  const { callbackFields, grant } = await authorizeAppleAccount('private@example.com');
   const { token } = await client.exchangeGrant('/auth/apple', grant);
   const log = logLines.join('');
   const secrets = ['private@example.com', token, grant.code, ...Object.values(callbackFields)];
