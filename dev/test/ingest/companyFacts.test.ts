@@ -114,6 +114,25 @@ describe('securities', () => {
     await runIngest();
     expect((await readStockPage('5101')).marketCap).toBe(102.8 * 100_000_000);
   });
+
+  test.each([
+    ['split', 0.1],
+    ['capital_reduction', 2],
+  ])('a %s does not scale a share count that was registered before it', async (kind, factor) => {
+    const { queryRows, runIngest, readStockPage } = await startAfterMonday(TUESDAY);
+    await queryRows(
+      `INSERT INTO history.share_events VALUES ('5101', '${TUESDAY}', '${kind}', ${factor})`,
+    );
+    await runIngest();
+    expect((await readStockPage('5101')).marketCap).toBe(102.8 * 50_000_000);
+  });
+
+  test('market cap uses the old share count until an announced split takes effect', async () => {
+    const { queryRows, runIngest, readStockPage } = await startAfterMonday(TUESDAY);
+    await queryRows(`INSERT INTO history.share_events VALUES ('5101', '2026-08-24', 'split', 0.1)`);
+    await runIngest();
+    expect((await readStockPage('5101')).marketCap).toBe(102.8 * 5_000_000);
+  });
 });
 
 describe('company reports', () => {

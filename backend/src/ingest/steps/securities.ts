@@ -1,13 +1,15 @@
-import { getTaipeiDate, type IsoDate, type Market } from '@sanwen/core';
+import { getTaipeiDate, type IsoDate, type Market, type Security } from '@sanwen/core';
 import { queryOne } from '../../database/pool';
 import type { HistoryWriter } from '../../history/writer';
 import { tpexDelistingsReport, twseDelistingsReport } from '../../sources/securities/delistings';
 import { listingsReport } from '../../sources/securities/listings';
-import { profilesReport } from '../../sources/securities/profiles';
+import { type CompanyProfile, profilesReport } from '../../sources/securities/profiles';
 import { SourceError } from '../../sources/sourceError';
 import type { Step } from '../step';
 import { assertRowCount, assertUniqueCodes } from '../validation';
 import { deduplicateRows, upsertKnownRows } from './knownSecurities';
+
+type ShareCount = Pick<Security, 'code' | 'sharesOutstanding' | 'sharesDate'>;
 
 const MIN_LISTING_RATIO = 0.9;
 /** A security missing from the register counts as delisted after this long without a trade. */
@@ -61,6 +63,32 @@ export function createListingsStep(market: Market, freshAfter: Date): Step {
   };
 }
 
+/**
+ * Dates each share count by the events that it includes, since market cap applies the later ones.
+ * Companies register a stock dividend's shares weeks after the ex-date, so an unchanged count keeps
+ * its date. They register a split or capital reduction before it, so every count includes those.
+ */
+async function resolveShareCounts(
+  { client }: HistoryWriter,
+  profiles: CompanyProfile[],
+): Promise<ShareCount[]> {
+  const result = await client.query<ShareCount & { includedEventDate: IsoDate | null }>(
+    `SELECT code, shares_outstanding AS "sharesOutstanding", shares_date AS "sharesDate",
+       (SELECT max(ex_date) FROM history.share_events events
+        WHERE events.code = securities.code AND events.kind <> 'ex_rights') AS "includedEventDate"
+     FROM history.securities`,
+  );
+  const storedByCode = new Map(result.rows.map((row) => [row.code, row]));
+  return profiles.flatMap(({ code, sharesOutstanding, sharesDate: reportDate }) => {
+    const stored = storedByCode.get(code);
+    if (!stored || sharesOutstanding === null) return [];
+    const isUnchanged = sharesOutstanding === stored.sharesOutstanding;
+    const countDate = isUnchanged ? (stored.sharesDate ?? reportDate) : reportDate;
+    const eventDate = stored.includedEventDate ?? countDate;
+    return [{ code, sharesOutstanding, sharesDate: eventDate > countDate ? eventDate : countDate }];
+  });
+}
+
 export function createProfilesStep(market: Market, freshAfter: Date): Step {
   return {
     key: `profiles ${market}`,
@@ -73,22 +101,10 @@ export function createProfilesStep(market: Market, freshAfter: Date): Step {
         { validate: assertUniqueCodes },
       );
       return async (writer) => {
-        const stored = await writer.client.query<{
-          code: string;
-          shares_outstanding: number | null;
-        }>('SELECT code, shares_outstanding FROM history.securities');
-        const storedCounts = new Map(stored.rows.map((row) => [row.code, row.shares_outstanding]));
-        // Companies register new shares weeks after an event. An unchanged count keeps its date,
-        // so that market cap is still adjusted for that event.
-        const changedCounts = profiles
-          .filter(
-            ({ code, sharesOutstanding }) =>
-              sharesOutstanding && sharesOutstanding !== storedCounts.get(code),
-          )
-          .map(({ nameEn, ...shareCount }) => shareCount);
+        const shareCounts = await resolveShareCounts(writer, profiles);
         const names = profiles.flatMap(({ code, nameEn }) => (nameEn ? [{ code, nameEn }] : []));
         return (
-          (await upsertKnownRows(writer, 'securities', changedCounts)) +
+          (await upsertKnownRows(writer, 'securities', shareCounts)) +
           (await upsertKnownRows(writer, 'securities', names))
         );
       };
