@@ -11,9 +11,14 @@ export class CircuitBreaker {
   private readonly siteFailureCounts = new Map<Site, number>();
   private readonly reportFailureCounts = new Map<string, number>();
 
+  /**
+   * A request that repeats `previousFailure`, its outcome in an earlier run, does not count against
+   * `report`: a resumed run sends such requests consecutively, and must reach the ones after them.
+   */
   async guardRequest<Result>(
     site: Site,
     report: string,
+    previousFailure: SourceFailure | undefined,
     send: () => Promise<Result>,
   ): Promise<Result> {
     const siteFailureCount = this.siteFailureCounts.get(site) ?? 0;
@@ -35,7 +40,8 @@ export class CircuitBreaker {
     } catch (error) {
       const isSiteFailure = error instanceof SourceError && SITE_FAILURES.includes(error.failure);
       this.siteFailureCounts.set(site, isSiteFailure ? siteFailureCount + 1 : 0);
-      this.reportFailureCounts.set(report, reportFailureCount + 1);
+      const isRepeatedFailure = error instanceof SourceError && error.failure === previousFailure;
+      if (!isRepeatedFailure) this.reportFailureCounts.set(report, reportFailureCount + 1);
       throw error;
     }
   }

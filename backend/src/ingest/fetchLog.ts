@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import type { SourceFailure } from '@sanwen/core';
 import type { Queryable } from '../database/pool';
 import type { ReportQuery } from '../sources/report';
 import type { SourceError } from '../sources/sourceError';
@@ -34,6 +35,18 @@ export async function findCachedRows<Row>(
     [...listKeyValues(key), fetchedSince],
   );
   return result.rows[0]?.cached_rows ?? undefined;
+}
+
+/** Returns undefined unless the last attempt at `key` failed. */
+export async function findPreviousFailure(
+  database: Queryable,
+  key: FetchKey,
+): Promise<SourceFailure | undefined> {
+  const result = await database.query<{ outcome: SourceFailure }>(
+    `SELECT outcome FROM ingest.fetches WHERE ${KEY_CONDITION} AND error IS NOT NULL`,
+    listKeyValues(key),
+  );
+  return result.rows[0]?.outcome;
 }
 
 export async function clearCachedRows(database: Queryable, key: FetchKey): Promise<void> {

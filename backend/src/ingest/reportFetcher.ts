@@ -3,7 +3,13 @@ import pRetry from 'p-retry';
 import { coversPeriod, type Report, type ReportQuery } from '../sources/report';
 import { SourceError } from '../sources/sourceError';
 import { downloadReport } from './downloadReport';
-import { type FetchKey, findCachedRows, recordFetchedRows, recordFetchFailure } from './fetchLog';
+import {
+  type FetchKey,
+  findCachedRows,
+  findPreviousFailure,
+  recordFetchedRows,
+  recordFetchFailure,
+} from './fetchLog';
 import { waitUnlessAborted } from './httpClient';
 import type { IngestRun } from './run';
 import { assertReplyMatchesQuery } from './validation';
@@ -53,7 +59,9 @@ export class ReportFetcher {
     if (cachedRows) return cachedRows;
     try {
       const { site } = report.buildRequest(query);
-      const rows = await circuitBreaker.guardRequest(site, `${report.name} ${query.market}`, () =>
+      const boardReport = `${report.name} ${query.market}`;
+      const previousFailure = await findPreviousFailure(pool, key);
+      const rows = await circuitBreaker.guardRequest(site, boardReport, previousFailure, () =>
         this.retryWithBackoff(() => this.downloadValidRows(report, key, options)),
       );
       await recordFetchedRows(pool, key, rows, clock.now());

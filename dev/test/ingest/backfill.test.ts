@@ -94,3 +94,13 @@ test('nothing is published while a year of dividends is missing', async () => {
     editionCount: 0,
   });
 });
+
+test('a repeated backfill reaches the days behind ten that stay broken', async () => {
+  const { services, source, readStockPage } = await startTestHarness();
+  const range = { from: '2006-02-28', to: '2006-03-16' };
+  source.injectFault(/^BWIBBU_d TWSE 2006-03-(0|1[0-4])/, FAULTS.noData);
+  await runBackfill(services, range);
+  expect((await readStockPage('1101')).valuation.firstDate).toBe('2006-03-15');
+  await runBackfill(services, range);
+  expect((await readStockPage('1101')).valuation.firstDate).toBe(range.from);
+});
