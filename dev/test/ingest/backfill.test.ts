@@ -5,6 +5,7 @@ import { exportArchive } from '@sanwen/backend/archive/exportArchive';
 import { importArchive } from '@sanwen/backend/archive/importArchive';
 import type { Progress } from '@sanwen/backend/cli/progressReporter';
 import { runBackfill } from '@sanwen/backend/ingest/backfill';
+import { ERROR_PAGES } from '@sanwen/backend/test/support/sourceReplies';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { FAULTS } from '../../server/ingest/faults';
 import { type Harness, MONDAY, startHarness, startTestHarness } from './harness';
@@ -103,4 +104,15 @@ test('a repeated backfill reaches the days behind ten that stay broken', async (
   expect((await readStockPage('1101')).valuation.firstDate).toBe('2006-03-15');
   await runBackfill(services, range);
   expect((await readStockPage('1101')).valuation.firstDate).toBe(range.from);
+});
+
+test.each([
+  ['t163sb04 emerging 2025Q3', 'complete'],
+  ['t163sb04 emerging 2025Q2', 'partial'],
+  ['t05st09 emerging 2026', 'complete'],
+  ['t05st09 emerging 2024', 'partial'],
+])('a backfill with no rows from %s is %s', async (label, expectedOutcome) => {
+  const { services, source } = await startTestHarness();
+  source.injectFault(new RegExp(label), ({ response }) => response.send(ERROR_PAGES.noMopsData));
+  expect((await runBackfill(services, { from: MONDAY })).outcome).toBe(expectedOutcome);
 });

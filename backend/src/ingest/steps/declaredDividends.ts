@@ -1,4 +1,4 @@
-import type { Dividend, Market } from '@sanwen/core';
+import { type Dividend, getTaipeiDate, type Market } from '@sanwen/core';
 import type { HistoryWriter } from '../../history/writer';
 import {
   type DeclaredDividend,
@@ -43,13 +43,15 @@ export function createDeclaredDividendsStep(market: Market, year: number, freshA
     key: `declared dividends ${market} ${year}`,
     freshAfter,
     requestCount: 3,
-    async fetchReports(fetcher) {
+    async fetchReports(fetcher, { clock }) {
       const resolutions: DeclaredDividend[] = [];
       for (const earningsYear of [year - 1, year]) {
+        // Shareholders meet by the end of June, after which an empty reply is a failure.
+        const mayBeEmpty = getTaipeiDate(clock.now()) <= `${earningsYear + 1}-06-30`;
         const rows = await fetcher.fetchRows(
           declaredDividendsReport,
           { market, period: String(earningsYear) },
-          { emptyOn: ['not_published'], cachedSince: freshAfter },
+          { emptyOn: mayBeEmpty ? ['not_published'] : [], cachedSince: freshAfter },
         );
         resolutions.push(...rows.filter((row) => row.year === year));
       }

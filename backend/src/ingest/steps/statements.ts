@@ -56,7 +56,7 @@ async function fetchBoardStatements(
   isSettled: boolean,
 ): Promise<Record<'income' | 'balanceSheet' | 'cashFlow', PartsByCode>> {
   // Emerging companies need not file the first and third quarters.
-  const mayBeEmpty = !isSettled || market === 'emerging';
+  const mayBeEmpty = !isSettled || (market === 'emerging' && /Q[13]$/.test(period));
   const fetchParts = async (report: Report<StatementPart>): Promise<PartsByCode> =>
     indexByCode(
       await fetcher.fetchOptionalRows(
