@@ -25,6 +25,16 @@ export const REFERENCE_FIXTURES: Fixture[] = [
     expectedRows: [{ date: '2031-01-20', name: '市場無交易' }],
   },
   {
+    report: 'holidaySchedule',
+    behavior: 'keeps a settlement-only day that is named as the last trading day',
+    reply: buildTableReply(
+      HEADERS.holidays,
+      '2031-01-17|春節前最後交易日|1月20日市場無交易',
+      '2031-01-20|春節前最後交易日|1月20日市場無交易',
+    ),
+    expectedRows: [{ date: '2031-01-20', name: '市場無交易' }],
+  },
+  {
     report: 'TWT49U',
     behavior: 'reads 權值+息值 as cash only when there are no rights',
     reply: buildTableReply(
