@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { runWithProgress } from '@sanwen/backend/cli/progressReporter';
 import { createShutdownSignal } from '@sanwen/backend/cli/shutdownSignal';
+import { createLogger, logUnhandledRejections } from '@sanwen/backend/logger';
 import { ensureDatabase } from '@sanwen/backend/test/support/localPostgres';
 import { type DevApi, startDevApi } from './devApi';
 import { type AppServer, startAppServer } from './launch/appServer';
@@ -47,6 +48,7 @@ async function waitUntilOrphaned(): Promise<void> {
   while (process.ppid === parentId) await sleep(PARENT_POLL_INTERVAL_MS);
 }
 
+logUnhandledRejections(createLogger('warn'));
 const servers: RunningServers = {};
 const shutdownSignal = createShutdownSignal();
 try {

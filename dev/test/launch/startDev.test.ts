@@ -14,12 +14,16 @@ async function occupyPort() {
 }
 
 function runStartDev(environment: Record<string, string>) {
-  const { status, stderr } = spawnSync(process.execPath, ['--import', 'tsx', START_DEV_PATH], {
-    env: { ...process.env, ...environment },
-    encoding: 'utf8',
-    timeout: 50_000,
-  });
-  return { status, stderr };
+  const { status, stdout, stderr } = spawnSync(
+    process.execPath,
+    ['--import', 'tsx', START_DEV_PATH],
+    {
+      env: { ...process.env, ...environment },
+      encoding: 'utf8',
+      timeout: 50_000,
+    },
+  );
+  return { status, stdout, stderr };
 }
 
 it('names a port that is in use, and its setting', async () => {
@@ -27,6 +31,7 @@ it('names a port that is in use, and its setting', async () => {
   onTestFinished(releasePort);
   expect(runStartDev({ PORT: port })).toEqual({
     status: 1,
+    stdout: '',
     stderr: `error: Port ${port} is in use: free it, or set PORT to another port.\n`,
   });
 });
@@ -37,6 +42,13 @@ it('says in one line what to do when PostgreSQL is unreachable', async () => {
   const databaseUrl = `postgres://localhost:${postgres.port}/postgres`;
   expect(runStartDev({ PORT: api.port, APP_PORT: app.port, DATABASE_URL: databaseUrl })).toEqual({
     status: 1,
+    stdout: '',
     stderr: expect.stringMatching(/^error: Cannot connect to PostgreSQL .*set DATABASE_URL.*\n$/),
   });
+});
+
+it('logs an unhandled rejection, which a PostgreSQL restart can cause', () => {
+  const preload = `process.on('exit', () => process.emit('unhandledRejection', new Error('outage')))`;
+  const NODE_OPTIONS = `--import=data:text/javascript,${encodeURIComponent(preload)}`;
+  expect(runStartDev({ PORT: 'invalid', NODE_OPTIONS }).stdout).toContain('"message":"outage"');
 });
