@@ -2,7 +2,7 @@ import type pg from 'pg';
 import type { ProgressListener } from '../cli/progressReporter';
 import { ConflictingRowsError } from '../history/keys';
 import { type HistoryRows, type HistoryTable, toSnakeCase } from '../history/tables';
-import { vacuumHistory, writeHistory } from '../history/writer';
+import { readKnownCodes, vacuumHistory, writeHistory } from '../history/writer';
 import { ArchiveError } from './archiveError';
 import { ARCHIVE_TABLES } from './layout';
 import { type ArchiveFile, type ArchiveListing, listArchive } from './listArchive';
@@ -51,7 +51,7 @@ export async function importArchive(
     for (const table of ARCHIVE_TABLES) {
       const tableFiles = files.filter((file) => file.table === table);
       if (tableFiles.length === 0) continue;
-      const knownCodes = await readKnownCodes(writer.client);
+      const knownCodes = await readKnownCodes(writer);
       const result: TableImport = { table, rowCount: 0, changedCount: 0 };
       try {
         const batches = readBatches(result, tableFiles, knownCodes);
@@ -66,11 +66,6 @@ export async function importArchive(
   onProgress?.({ label: 'Updating table statistics' });
   await vacuumHistory(pool);
   return { origin, tables, ignoredNames };
-}
-
-async function readKnownCodes(client: pg.PoolClient): Promise<Set<string>> {
-  const result = await client.query<{ code: string }>('SELECT code FROM history.securities');
-  return new Set(result.rows.map((row) => row.code));
 }
 
 /** Reads `files` again to find the lines of the conflict, so that no import pays to track them. */

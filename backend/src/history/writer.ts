@@ -62,6 +62,11 @@ export async function findHistoryOrigin(database: Queryable): Promise<HistoryOri
   return result.rows[0]?.origin;
 }
 
+export async function readKnownCodes({ client }: HistoryWriter): Promise<Set<string>> {
+  const result = await client.query<{ code: string }>('SELECT code FROM history.securities');
+  return new Set(result.rows.map(({ code }) => code));
+}
+
 /** Updates planner statistics and the visibility maps that index-only scans depend on. */
 export async function vacuumHistory(pool: pg.Pool): Promise<void> {
   const tables = Object.keys(KEY_FIELDS) as HistoryTable[];

@@ -4,9 +4,10 @@ import {
   getYear,
   type IngestRunSummary,
   type IsoDate,
+  listRangeMonths,
 } from '@sanwen/core';
 import { vacuumHistory } from '../history/writer';
-import { getMonth, listMonths, listYears } from './periods';
+import { getMonth, listEndedMonths, listYears } from './periods';
 import {
   planDeclaredDividendSteps,
   planHolidaySteps,
@@ -58,7 +59,7 @@ function planStages({ fromDate, toDate }: RunScope, dates: IsoDate[]): BackfillS
   const lastYear = getYear(toDate);
   const recentYears = listYears(lastYear - DIVIDEND_YEAR_COUNT + 1, lastYear).reverse();
   const listRecentMonths = (monthCount: number): string[] =>
-    listMonths(addMonths(getMonth(toDate), -monthCount), addMonths(getMonth(toDate), -1));
+    listEndedMonths(addMonths(getMonth(toDate), -monthCount), toDate);
 
   const firstStage = [
     ...planHolidaySteps(toDate),
@@ -72,7 +73,7 @@ function planStages({ fromDate, toDate }: RunScope, dates: IsoDate[]): BackfillS
     ...planStatementSteps(listRecentMonths(STATEMENT_MONTH_COUNT)),
     ...planDeclaredDividendSteps(recentYears, toDate),
   ];
-  const allMonths = listMonths(getMonth(fromDate), addMonths(getMonth(toDate), -1)).reverse();
+  const allMonths = listEndedMonths(getMonth(fromDate), toDate).reverse();
   const yearStages = listYears(getYear(fromDate), lastYear)
     .reverse()
     .map((year) => {
@@ -116,7 +117,7 @@ async function runBackfillStep(run: IngestRun, step: BackfillStep): Promise<void
 }
 
 async function loadTradingDays(run: IngestRun): Promise<IsoDate[]> {
-  const months = listMonths(getMonth(run.fromDate), getMonth(run.toDate)).reverse();
+  const months = listRangeMonths({ from: run.fromDate, to: run.toDate }).reverse();
   const steps = await selectUnfetchedSteps(run, months.map(createTradingDaysStep));
   for (const [index, step] of steps.entries()) {
     run.onProgress?.({ label: 'Reading trading days', completed: index, total: steps.length });

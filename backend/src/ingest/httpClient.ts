@@ -1,3 +1,4 @@
+import { buffer } from 'node:stream/consumers';
 import { setTimeout as delay } from 'node:timers/promises';
 import type { SourceFailure } from '@sanwen/core';
 import PQueue from 'p-queue';
@@ -37,12 +38,6 @@ async function* readChunks(response: Response, maxBytes: number): Chunks {
   }
 }
 
-async function concatenateChunks(chunks: Chunks): Promise<Buffer> {
-  const parts: Uint8Array[] = [];
-  for await (const chunk of chunks) parts.push(chunk);
-  return Buffer.concat(parts);
-}
-
 /** Aborting `signal` rejects every pending and later request with the signal's reason. */
 export function createHttpClient(options: IngestOptions, signal: AbortSignal): HttpClient {
   const { baseUrls, requestPolicy: policy } = options;
@@ -68,7 +63,7 @@ export function createHttpClient(options: IngestOptions, signal: AbortSignal): H
       });
       const chunks = readChunks(response, maxBytes);
       if (response.ok) return await consume(chunks);
-      assertNotErrorPage(decodeText(await concatenateChunks(chunks)));
+      assertNotErrorPage(decodeText(await buffer(chunks)));
       const failure = FAILURES_BY_STATUS[response.status] ?? 'unavailable';
       throw new SourceError(failure, `${url.host} answered HTTP ${response.status}`);
     } catch (error) {
@@ -106,7 +101,7 @@ export function createHttpClient(options: IngestOptions, signal: AbortSignal): H
   const replyLimits = { timeoutMs: policy.timeoutMs, maxBytes: policy.maxReplyBytes };
   const zipLimits = { timeoutMs: policy.zipTimeoutMs, maxBytes: policy.maxZipBytes };
   return {
-    fetchBody: (request) => enqueueRequest(request, replyLimits, concatenateChunks),
+    fetchBody: (request) => enqueueRequest(request, replyLimits, buffer),
     streamBody: (request, consume) => enqueueRequest(request, zipLimits, consume),
   };
 }

@@ -5,9 +5,10 @@ import {
   type IngestRequest,
   type IngestRunSummary,
   type IsoDate,
+  listRangeMonths,
 } from '@sanwen/core';
 import { type Queryable, queryOne } from '../database/pool';
-import { getMonth, listMonths, listYears } from './periods';
+import { getMonth, listEndedMonths, listYears } from './periods';
 import {
   planDeclaredDividendSteps,
   planHolidaySteps,
@@ -70,7 +71,7 @@ function runReportedStep(run: IngestRun, step: Step): Promise<boolean> {
  */
 async function ingestTradingDays(run: IngestRun, isDateExplicit: boolean): Promise<boolean> {
   const { pool, fromDate, toDate } = run;
-  for (const month of listMonths(getMonth(fromDate), getMonth(toDate))) {
+  for (const month of listRangeMonths({ from: fromDate, to: toDate })) {
     if (!(await runReportedStep(run, createTradingDaysStep(month)))) return false;
   }
   for (const year of listYears(getYear(fromDate), getYear(toDate))) {
@@ -113,10 +114,7 @@ async function planSecondarySteps(run: IngestRun): Promise<Step[]> {
   const years = listYears(getYear(startDate), getYear(toDate));
   // One month more than the correction period, so that each period is read once after it settles.
   const listRecentMonths = (correctionMonthCount: number): string[] =>
-    listMonths(
-      addMonths(getMonth(startDate), -correctionMonthCount - 1),
-      addMonths(getMonth(toDate), -1),
-    );
+    listEndedMonths(addMonths(getMonth(startDate), -correctionMonthCount - 1), toDate);
   return [
     ...(await listMissingDays(pool, startDate, addDays(fromDate, -1))).map(createDayStep),
     ...(await listTradingDays(pool, startDate, toDate)).reverse().map(createEmergingDayStep),

@@ -1,15 +1,13 @@
-import { addMonths, getTaipeiInstant } from '@sanwen/core';
+import { addMonths, getTaipeiInstant, type IsoDate, listRangeMonths } from '@sanwen/core';
 
 /** Returns `YYYY-MM` for a date. */
 export function getMonth(date: string): string {
   return date.slice(0, 7);
 }
 
-/** Lists `firstMonth` through `lastMonth`, oldest first. */
-export function listMonths(firstMonth: string, lastMonth: string): string[] {
-  const months: string[] = [];
-  for (let month = firstMonth; month <= lastMonth; month = addMonths(month, 1)) months.push(month);
-  return months;
+/** Lists `firstMonth` through the month before that of `date`, oldest first. */
+export function listEndedMonths(firstMonth: string, date: IsoDate): string[] {
+  return listRangeMonths({ from: `${firstMonth}-01`, to: date }).slice(0, -1);
 }
 
 /** Lists `firstYear` through `lastYear`, oldest first. */

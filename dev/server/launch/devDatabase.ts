@@ -6,9 +6,9 @@ import type { ProgressListener } from '@sanwen/backend/cli/progressReporter';
 import { migrateDatabase } from '@sanwen/backend/database/migrate';
 import { createPool } from '@sanwen/backend/database/pool';
 import { findHistoryOrigin } from '@sanwen/backend/history/writer';
+import { findEditionStatus } from '@sanwen/backend/ingest/publication';
 import { createLogger } from '@sanwen/backend/logger';
 import { publishEdition } from '@sanwen/backend/publish/publishEdition';
-import type pg from 'pg';
 import { loadSampleMarket } from '../../sampleMarket';
 
 const SAMPLE_DATABASE_NAME = 'sanwen_dev';
@@ -33,7 +33,8 @@ export async function prepareDevDatabase(
   const pool = createPool(databaseUrl, createLogger('warn'));
   try {
     await migrateDatabase(pool);
-    const publishedAt = await findPublicationTime(pool);
+    const edition = await findEditionStatus(pool);
+    const publishedAt = edition && new Date(edition.publishedAt);
     if (archiveDirectory) {
       if (publishedAt && publishedAt > (await getLastChangeTime(archiveDirectory))) return;
       await importArchive(pool, archiveDirectory, onProgress);
@@ -45,13 +46,6 @@ export async function prepareDevDatabase(
   } finally {
     await pool.end();
   }
-}
-
-async function findPublicationTime(pool: pg.Pool): Promise<Date | undefined> {
-  const result = await pool.query<{ published_at: Date }>(
-    'SELECT published_at FROM current_edition JOIN editions ON id = edition_id',
-  );
-  return result.rows[0]?.published_at;
 }
 
 /** Uses ctime, because a copied or unpacked file may keep an old mtime. */

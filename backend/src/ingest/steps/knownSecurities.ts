@@ -1,12 +1,7 @@
 import type { Market } from '@sanwen/core';
 import type { HistoryRows, HistoryTable } from '../../history/tables';
-import type { HistoryWriter } from '../../history/writer';
+import { type HistoryWriter, readKnownCodes } from '../../history/writer';
 import { findSecurityKind } from '../../sources/securityKind';
-
-async function readKnownCodes({ client }: HistoryWriter): Promise<Set<string>> {
-  const result = await client.query<{ code: string }>('SELECT code FROM history.securities');
-  return new Set(result.rows.map(({ code }) => code));
-}
 
 /** Keeps the last of the rows that share a key. */
 export function deduplicateRows<Row>(rows: Row[], getKey: (row: Row) => string): Row[] {

@@ -108,7 +108,7 @@ export function assertRowWidths(rows: TableRow[]): void {
 }
 
 /** Returns the day that a daily reply's date fields and titles all state. */
-export function getReplyDate(reply: ExchangeReply): IsoDate {
+function getReplyDate(reply: ExchangeReply): IsoDate {
   const dateTexts = [reply, ...reply.tables].flatMap(({ date, title }) => [
     date,
     title?.match(TITLE_DATE_PATTERN)?.[0],

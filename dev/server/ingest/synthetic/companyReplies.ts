@@ -6,7 +6,7 @@ import {
   type Cell,
   HEADERS,
 } from '@sanwen/backend/test/support/sourceReplies';
-import { addDays, addMonths } from '@sanwen/core';
+import { addMonths, getMonthRange } from '@sanwen/core';
 import { ZipFile } from 'yazl';
 import type { StandInReply, StandInRequest } from '../standInRequest';
 import { formatRocDate, type SyntheticMarket } from './market';
@@ -24,7 +24,7 @@ function buildFillerRows(byteCount: number, context: string): string {
 /** Streams the ZIP file of every company's filing for `period`, with finance costs of 10 a quarter. */
 export function streamFilingsZip(market: SyntheticMarket, period: string): Readable {
   const [year, quarter] = [period.slice(0, 4), Number(period.slice(5))];
-  const endDate = addDays(`${addMonths(`${year}-01`, 3 * quarter)}-01`, -1);
+  const endDate = getMonthRange(addMonths(`${year}-01`, 3 * quarter - 1)).to;
   const context = `From${year}0101To${endDate.replaceAll('-', '')}`;
   const facts =
     buildFillerRows(market.filingBytes, context) + buildFact('FinanceCosts', context, 10 * quarter);

@@ -4,9 +4,9 @@ import {
   type Cell,
   HEADERS,
 } from '@sanwen/backend/test/support/sourceReplies';
-import type { IsoDate } from '@sanwen/core';
+import { type IsoDate, toEpochDay } from '@sanwen/core';
 import type { StandInRequest } from '../standInRequest';
-import { getClose, getDayNumber, isTradingDay, type SyntheticMarket } from './market';
+import { getClose, isTradingDay, type SyntheticMarket } from './market';
 
 type Figures = Record<
   | 'code'
@@ -26,19 +26,19 @@ type Figures = Record<
 /** Every report differs from day to day, as real ones do. */
 function getFigures(code: string, date: IsoDate): Figures {
   const close = getClose(code, date);
-  const dayNumber = getDayNumber(date);
+  const epochDay = toEpochDay(date);
   return {
     code,
     name: `公司${code}`,
     close: close.toFixed(2),
     high: (close + 1).toFixed(2),
     low: (close - 1).toFixed(2),
-    volume: String(100 * dayNumber),
-    pe: (dayNumber / 1000).toFixed(3),
-    foreign: String(dayNumber),
+    volume: String(100 * epochDay),
+    pe: (epochDay / 1000).toFixed(3),
+    foreign: String(epochDay),
     trust: '2,000',
     dealer: '-500',
-    total: String(dayNumber + 1500),
+    total: String(epochDay + 1500),
   };
 }
 

@@ -1,4 +1,4 @@
-import { DAY_MS, type IsoDate, isWeekday, type Market } from '@sanwen/core';
+import { type IsoDate, isWeekday, type Market } from '@sanwen/core';
 
 export interface SyntheticAction {
   code: string;
@@ -57,10 +57,6 @@ export function createFullSizeMarket(lastDate: IsoDate): SyntheticMarket {
 export function isTradingDay(market: SyntheticMarket, date: IsoDate): boolean {
   const isClosed = market.holidays.includes(date) || market.typhoonDates.includes(date);
   return date <= market.lastDate && isWeekday(date) && !isClosed;
-}
-
-export function getDayNumber(date: IsoDate): number {
-  return Date.parse(date) / DAY_MS;
 }
 
 /** 100, plus the code's last digit, plus a tenth of the day of the month. */

@@ -6,15 +6,9 @@ import {
   type Cell,
   HEADERS,
 } from '@sanwen/backend/test/support/sourceReplies';
-import { addDays } from '@sanwen/core';
+import { getMonthRange, listRangeDates, toEpochDay } from '@sanwen/core';
 import type { StandInRequest } from '../standInRequest';
-import {
-  formatRocDate,
-  getDayNumber,
-  isTradingDay,
-  type SyntheticAction,
-  type SyntheticMarket,
-} from './market';
+import { formatRocDate, isTradingDay, type SyntheticAction, type SyntheticMarket } from './market';
 
 const MARKET_LABELS = { TWSE: '上市', TPEx: '上櫃', emerging: '興櫃' };
 const CLOSE_BEFORE_ACTION = 100;
@@ -60,9 +54,9 @@ export function buildReferenceReply(
   const codes = market.codes[request.market];
   switch (report) {
     case 'FMTQIK': {
-      const rows = Array.from({ length: 31 }, (_, index) => addDays(`${period}-01`, index))
-        .filter((date) => date.startsWith(period) && isTradingDay(market, date))
-        .map((date) => [formatRocDate(date), '1,000', '300,000,000,000', getDayNumber(date)]);
+      const rows = listRangeDates(getMonthRange(period))
+        .filter((date) => isTradingDay(market, date))
+        .map((date) => [formatRocDate(date), '1,000', '300,000,000,000', toEpochDay(date)]);
       return buildJson(buildTable(HEADERS.tradingDays, rows));
     }
     case 'holidaySchedule': {
