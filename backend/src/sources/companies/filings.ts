@@ -1,6 +1,6 @@
 import type { Statement } from '@sanwen/core';
 import { requireRows } from '../formats/table';
-import { decodeReply } from '../formats/text';
+import { rejectReply } from '../formats/text';
 import { readZipMembers } from '../formats/zip';
 import type { ParsedReply, Report } from '../report';
 import { findSecurityKind } from '../securityKind';
@@ -52,8 +52,9 @@ function readThousands(fact: Fact): number {
 }
 
 function parseFiling(body: Buffer): ParsedReply<Filing> {
-  // Every fact read here is ASCII, so only a reply that is no filing needs real decoding.
-  const html = body.includes('tifrs-notes:') ? body.toString('latin1') : decodeReply(body);
+  if (!body.includes('tifrs-notes:')) rejectReply(body, 'an inline XBRL filing');
+  // Every fact read here is ASCII, whatever the filing's encoding.
+  const html = body.toString('latin1');
   const code = getHeaderFact(html, 'CompanyID', /^\w{4,10}$/);
   const year = getHeaderFact(html, 'Year', /^20\d{2}$/);
   const quarter = getHeaderFact(html, 'Quarter', /^[1-4]$/);

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { SourceError } from '../sourceError';
 import { getSinglePeriod, parseDate } from './dates';
 import { type Column, requireRows, Table, type TableRow } from './table';
-import { decodeReply } from './text';
+import { decodeReply, rejectReply } from './text';
 
 const cellSchema = z.union([z.string(), z.number(), z.null()]);
 
@@ -37,7 +37,7 @@ function parseJson(body: Buffer): unknown {
     return JSON.parse(text);
   } catch {
     if (/^[{[]/.test(text)) throw new SourceError('truncated', 'the JSON is incomplete');
-    throw new SourceError('changed_format', `expected JSON, received "${text.slice(0, 80)}"`);
+    rejectReply(body, 'JSON');
   }
 }
 

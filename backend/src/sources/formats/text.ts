@@ -33,3 +33,9 @@ export function decodeReply(body: Buffer): string {
   assertNotErrorPage(text);
   return text;
 }
+
+/** Throws for a reply that is not in `expectedFormat`, with an error page's own failure if it is one. */
+export function rejectReply(body: Buffer, expectedFormat: string): never {
+  const excerpt = decodeReply(body).trim().slice(0, 80);
+  throw new SourceError('changed_format', `expected ${expectedFormat}, received "${excerpt}"`);
+}

@@ -2,7 +2,7 @@ import { createReadStream } from 'node:fs';
 import { buffer } from 'node:stream/consumers';
 import yauzl from 'yauzl';
 import { SourceError } from '../sourceError';
-import { decodeReply } from './text';
+import { rejectReply } from './text';
 
 const MAX_MEMBER_BYTES = 64 * 1024 * 1024;
 const ERROR_PAGE_BYTES = 64 * 1024;
@@ -15,10 +15,7 @@ export interface ZipMember {
 /** Yields the files in the ZIP at `filePath`, holding one in memory at a time. */
 export async function* readZipMembers(filePath: string): AsyncGenerator<ZipMember> {
   const head = await buffer(createReadStream(filePath, { end: ERROR_PAGE_BYTES }));
-  if (head.toString('latin1', 0, 2) !== 'PK') {
-    const text = decodeReply(head).slice(0, 80);
-    throw new SourceError('changed_format', `expected a ZIP file, received "${text}"`);
-  }
+  if (head.toString('latin1', 0, 2) !== 'PK') rejectReply(head, 'a ZIP file');
   try {
     const zipFile = await yauzl.openPromise(filePath);
     for await (const entry of zipFile.eachEntry()) {
