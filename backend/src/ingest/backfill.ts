@@ -69,7 +69,7 @@ function planStages({ fromDate, toDate }: RunScope, dates: IsoDate[]): BackfillS
     ...planDaySteps(dates.slice(0, FIRST_STAGE_DAY_COUNT)),
     ...planTpexDelistingSteps(recentYears),
     ...planRevenueSteps(listRecentMonths(REVENUE_MONTH_COUNT).reverse()),
-    // Oldest first, so that a half-filed latest quarter has a complete one to wait behind.
+    // Oldest first, since a quarter is checked for completeness against the previous one.
     ...planStatementSteps(listRecentMonths(STATEMENT_MONTH_COUNT)),
     ...planDeclaredDividendSteps(recentYears, toDate),
   ];

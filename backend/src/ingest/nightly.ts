@@ -49,7 +49,7 @@ async function readScope(database: Queryable, toDate: IsoDate): Promise<RunScope
   return { fromDate: lastDate !== null && lastDate < toDate ? lastDate : toDate, toDate };
 }
 
-/** Returns the earliest day that any recent run, including this one, set out to cover. */
+/** Returns the earliest day that is in the scope of any recent run, including this one. */
 async function readRetryStartDate({ pool, toDate }: IngestRun): Promise<IsoDate> {
   const { date } = await queryOne<{ date: IsoDate }>(
     pool,

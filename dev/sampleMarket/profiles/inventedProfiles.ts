@@ -5,8 +5,8 @@ import { drawCompanyIdentity, drawFundName } from './inventedNames';
 import { BILLION, type SecurityProfile } from './profile';
 import { FUND_STYLES } from './wellKnownFunds';
 
-const FUND_SHARE = 0.135;
-const LOSS_MAKER_SHARE = { TWSE: 0.15, TPEx: 0.22, emerging: 0.4 };
+const FUND_PROBABILITY = 0.135;
+const LOSS_PROBABILITY = { TWSE: 0.15, TPEx: 0.22, emerging: 0.4 };
 const MEDIAN_MARKET_CAP = { TWSE: 8 * BILLION, TPEx: 3 * BILLION, emerging: 1.8 * BILLION };
 const WEIGHTED_MARKETS: Market[] = ['TWSE', 'TWSE', 'TWSE', 'TPEx', 'TPEx', 'TPEx', 'emerging'];
 
@@ -21,7 +21,7 @@ const FUND_CODE_SUFFIXES: Partial<Record<StyleName, string>> = {
 
 /** Draws a fund or a company. Its code and name may repeat an earlier draw's. */
 export function drawSecurity(random: Random): SecurityProfile {
-  if (random.drawBoolean(FUND_SHARE)) return drawFund(random);
+  if (random.drawBoolean(FUND_PROBABILITY)) return drawFund(random);
   const code = String(random.drawInteger(1103, 9962));
   const company = drawCompany(random, code, random.drawItem(WEIGHTED_MARKETS));
   const paysStockDividend = random.drawBoolean(0.06);
@@ -31,7 +31,7 @@ export function drawSecurity(random: Random): SecurityProfile {
 }
 
 export function drawCompany(random: Random, code: string, market: Market): SecurityProfile {
-  const isLossMaker = random.drawBoolean(LOSS_MAKER_SHARE[market]);
+  const isLossMaker = random.drawBoolean(LOSS_PROBABILITY[market]);
   const roe = clampValue(random.drawLogNormal(isLossMaker ? 0.05 : 0.095, 0.6), 0.02, 0.4);
   const pe = clampValue(random.drawLogNormal(19, 0.4), 6, 90);
   return {

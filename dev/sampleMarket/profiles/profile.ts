@@ -50,6 +50,6 @@ export interface SecurityProfile extends Pick<
   pastEarningsShift?: number;
   /** On the last day, a foreign streak of this sign reaches three days and turns the verdict. */
   flowReversalSign?: 1 | -1;
-  /** Schedules an ex-dividend date and, for a company, a conference within the next week. */
+  /** Schedules an ex-dividend date and, for a company, a conference a few days after the end. */
   hasComingEvents?: boolean;
 }

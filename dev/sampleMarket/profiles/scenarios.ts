@@ -1,6 +1,6 @@
 import type { SecurityProfile } from './profile';
 
-/** Securities with a fixed story. A sample market of any size and end date contains them all. */
+/** Securities with a fixed scenario. A sample market of any size and end date contains them all. */
 export const SAMPLE_CODES = {
   /** TSMC: a P/E of 27 with 82% of earlier days below it, quarterly dividends, coming events. */
   expensive: '2330',
@@ -20,7 +20,7 @@ export const SAMPLE_CODES = {
   capitalReduction: '2603',
   /** Also split four for one. */
   etf: '0050',
-  /** Goes ex-dividend within a week of the end. */
+  /** Goes ex-dividend on the first trading day at least five days after the end. */
   quarterlyDividendEtf: '0056',
   monthlyDividendEtf: '00929',
   inverseEtf: '00632R',
@@ -34,7 +34,7 @@ export const SAMPLE_CODES = {
   newListing: '7962',
 } as const;
 
-/** What each story changes in its security's profile. */
+/** What each scenario changes in its security's profile. */
 export const SCENARIOS: Record<string, Partial<SecurityProfile>> = {
   [SAMPLE_CODES.expensive]: {
     targetPePercentile: 0.82,

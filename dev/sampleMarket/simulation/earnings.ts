@@ -11,7 +11,7 @@ export const FILED_YEAR_COUNT = 5;
 const SEASONALITY = [0.98, 0.82, 1.02, 0.98, 1, 1, 1.02, 1.04, 1.05, 1.05, 1.03, 1.01];
 const STATEMENT_DEADLINES = ['05-15', '08-14', '11-14', '03-31'];
 /** The share of a market-wide price move that revenue follows. The rest changes the P/E. */
-const REVENUE_SHARE_OF_CYCLE = 0.7;
+const REVENUE_CYCLE_RATIO = 0.7;
 const LOSS_PERIOD_YEARS = 2;
 /** The multiple of its normal earnings at which a loss-maker trades. */
 const LOSS_MAKER_NORMAL_PE = 22;
@@ -103,7 +103,7 @@ function getNormalRevenue({ model, profile, getLogTrend }: Timeline, month: stri
   const pastYearCount = Math.max(0, -yearOffset - RECENT_YEARS);
   return Math.exp(
     getLogTrend(yearOffset) +
-      REVENUE_SHARE_OF_CYCLE * profile.beta * model.getEconomicCycle(date) +
+      REVENUE_CYCLE_RATIO * profile.beta * model.getEconomicCycle(date) +
       (profile.pastEarningsShift ?? 0) * Math.tanh(pastYearCount / 4),
   );
 }

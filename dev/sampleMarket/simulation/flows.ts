@@ -19,27 +19,28 @@ const REVERSAL_PERCENTAGES = [
   -9, -14, 6, -11, -17, -4, 8, 3, -12, -19, -7, 5, -10, 9, -6, -13, -3, -8, 24, 37, 55,
 ];
 
-/** Each investor's stance persists, which produces streaks; foreign flow also follows the price. */
+/** Each investor's bias is autocorrelated, which produces streaks; foreign flow also follows the price. */
 export function simulateFlows({ model, profile }: Timeline, bars: Bar[]): InstitutionalFlow[] {
   const { code, market, marketCap, flowReversalSign } = profile;
   if (market === 'emerging') return [];
   const random = createRandom(code, 'flows');
   const firstDate = getItem(model.days, -FLOW_DAY_COUNT).date;
   const reportedBars = bars.slice(-FLOW_DAY_COUNT).filter((bar) => bar.date >= firstDate);
-  let foreignStance = random.drawNormal();
-  let trustStance = random.drawNormal();
+  let foreignBias = random.drawNormal();
+  let trustBias = random.drawNormal();
 
   const flows = reportedBars.map(({ date, close, referencePrice, volumeShares }) => {
     const priceSignal = clampValue((close / referencePrice - 1) / 0.015, -2, 2);
-    foreignStance = random.drawNormal(0.85 * foreignStance, 0.4);
-    trustStance = random.drawNormal(0.88 * trustStance + 0.05 * foreignStance, 0.45);
-    const foreignShare = 0.4 * Math.tanh(random.drawNormal(foreignStance + priceSignal, 0.5) / 4);
-    const isTrustActive = marketCap >= MIN_TRUST_MARKET_CAP && Math.abs(trustStance) > 0.2;
-    const trustLots = isTrustActive ? (0.015 * trustStance * volumeShares) / SHARES_PER_LOT : 0;
+    foreignBias = random.drawNormal(0.85 * foreignBias, 0.4);
+    trustBias = random.drawNormal(0.88 * trustBias + 0.05 * foreignBias, 0.45);
+    const foreignVolumeRatio =
+      0.4 * Math.tanh(random.drawNormal(foreignBias + priceSignal, 0.5) / 4);
+    const isTrustActive = marketCap >= MIN_TRUST_MARKET_CAP && Math.abs(trustBias) > 0.2;
+    const trustLots = isTrustActive ? (0.015 * trustBias * volumeShares) / SHARES_PER_LOT : 0;
     return {
       code,
       date,
-      foreignNetShares: Math.round(foreignShare * volumeShares),
+      foreignNetShares: Math.round(foreignVolumeRatio * volumeShares),
       trustNetShares: Math.round(trustLots) * SHARES_PER_LOT,
       dealerNetShares: Math.round(random.drawNormal(0.008 * priceSignal, 0.015) * volumeShares),
     };

@@ -1,4 +1,5 @@
 import type { DailyPe, InstitutionalFlow, IsoDate, Market, MarketTotals } from '@sanwen/core';
+import type { Queryable } from '../../database/pool';
 import { tpexEarlyFlowsReport, tpexFlowsReport, twseFlowsReport } from '../../sources/daily/flows';
 import {
   tpexBreadthReport,
@@ -15,7 +16,6 @@ import {
 import { coversPeriod } from '../../sources/report';
 import { SourceError } from '../../sources/sourceError';
 import type { FetchOptions, ReportFetcher } from '../reportFetcher';
-import type { Queryable } from '../../database/pool';
 import { assertFlowsFitVolumes, assertPlausibleDay, assertUniqueCodes } from '../validation';
 
 /** One board's validated reports for one day. */
@@ -87,7 +87,7 @@ export async function fetchTpexDay(
   const quotes = await fetcher.fetchRows(tpexQuotesReport, query, createDayChecks(database));
   const pe = await fetcher.fetchRows(tpexPeReport, query, createDayChecks(database));
   const flowChecks = createFlowChecks(database, quotes);
-  // No window reaches back to the early report, so its failure need not cost the day's P/E.
+  // No window reaches back to the early report, so its failure need not discard the day's P/E.
   const flows = coversPeriod(tpexFlowsReport, date)
     ? await fetcher.fetchRows(tpexFlowsReport, query, flowChecks)
     : ((await fetcher.fetchOptionalRows(tpexEarlyFlowsReport, query, flowChecks)) ?? []);

@@ -132,7 +132,7 @@ async function storeDividends(
   return (superseded.rowCount ?? 0) + (await upsertKnownRows(writer, 'dividends', dividends));
 }
 
-/** Likewise replaces an event stored under another date or another kind. */
+/** Stores the year's share events, replacing any copy under another date or another kind. */
 async function storeShareEvents(
   writer: HistoryWriter,
   year: number,
