@@ -1,8 +1,10 @@
 /** Creates and drops databases on the developer's PostgreSQL server. */
 import { userInfo } from 'node:os';
+import pRetry from 'p-retry';
 import pg from 'pg';
 
 const DUPLICATE_DATABASE = '42P04';
+const INSUFFICIENT_PRIVILEGE = '42501';
 
 /** DATABASE_URL, or pg's defaults (PGHOST, PGUSER and so on) with the `postgres` database. */
 function getServerUrl(): string {
@@ -48,7 +50,10 @@ export async function ensureDatabase(
 }
 
 export async function dropDatabase(databaseName: string): Promise<void> {
-  await executeOnServer(
-    `DROP DATABASE IF EXISTS ${pg.escapeIdentifier(databaseName)} WITH (FORCE)`,
-  );
+  const sql = `DROP DATABASE IF EXISTS ${pg.escapeIdentifier(databaseName)} WITH (FORCE)`;
+  // Only a superuser may end an autovacuum worker, so other roles wait for it to leave.
+  await pRetry(() => executeOnServer(sql), {
+    minTimeout: 200,
+    shouldRetry: ({ error }) => (error as pg.DatabaseError).code === INSUFFICIENT_PRIVILEGE,
+  });
 }
