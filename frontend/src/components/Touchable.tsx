@@ -1,7 +1,7 @@
 import { type StackStyle, useStyle } from '@tamagui/core';
 import type { ReactElement, ReactNode } from 'react';
 import { Platform, Pressable, type PressableProps, type ViewStyle } from 'react-native';
-import { TOUCH_SIZE } from '@/constants/tokens';
+import { PRESSED_OPACITY, TOUCH_SIZE } from '@/constants/tokens';
 
 interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
   /** Tamagui style props, with tokens. */
@@ -25,7 +25,11 @@ export function Touchable({
       // iOS has no trait for a tab, so VoiceOver would read it as plain text.
       role={role === 'tab' && Platform.OS === 'ios' ? 'button' : role}
       disabled={disabled}
-      style={({ pressed }) => [style, pressed && { opacity: 0.7 }, disabled && { opacity: 0.55 }]}
+      style={({ pressed }) => [
+        style,
+        pressed && { opacity: PRESSED_OPACITY },
+        disabled && { opacity: 0.55 },
+      ]}
       {...pressableProps}
     />
   );

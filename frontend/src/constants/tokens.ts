@@ -25,6 +25,7 @@ export const SPACE = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } a
 export const RADII = { tile: 8, panel: 10, sheet: 16, pill: 999 } as const;
 
 export const TOUCH_SIZE = 44;
+export const PRESSED_OPACITY = 0.7;
 export const MAX_CONTENT_WIDTH = 760;
 export const FONT_FAMILY = 'Inter';
 /** The largest multiple of the system's text size that the app follows. */

@@ -52,8 +52,8 @@ export function createResourceStore(api: ApiClient, deviceCache: DeviceCache): R
           hasReadDeviceCache: true,
         });
       }
+      const previous = getEntry();
       try {
-        const previous = getEntry();
         const { data, etag, headers } = await api.sendRequest(endpoint, url, {
           etag: previous.etag,
         });
@@ -72,7 +72,9 @@ export function createResourceStore(api: ApiClient, deviceCache: DeviceCache): R
       activeLoads.delete(url);
 
       const { data, etag, error } = getEntry();
-      if (data !== undefined && !error?.isRefusal) {
+      // Writing an unchanged reply only renews its recency, which first views do not compete on.
+      const needsWrite = data !== previous.data || group !== 'firstView';
+      if (needsWrite && data !== undefined && !error?.isRefusal) {
         void deviceCache.writeReply({ url, group, isUserData: userUrls.has(url) }, { data, etag });
       }
     }

@@ -7,6 +7,7 @@ import { ResourceView } from '@/components/ResourceView';
 import { SkeletonCard } from '@/components/Skeleton';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
+import { useStockDescription } from '@/hooks/useStockDescription';
 import { formatNumber } from '@/utils/numberFormat';
 import { StockResultRow } from './StockResultRow';
 import type { StockSearch } from './useStockSearch';
@@ -21,6 +22,8 @@ interface StockGroupProps {
 }
 
 function StockGroup({ title, action, stocks, onSelect }: StockGroupProps): ReactElement {
+  const { t } = useTranslation();
+  const describeStock = useStockDescription();
   return (
     <Column>
       {title !== undefined && (
@@ -33,7 +36,13 @@ function StockGroup({ title, action, stocks, onSelect }: StockGroupProps): React
       )}
       {/* Index keys let each keystroke update the rows instead of mounting new ones. */}
       {stocks.map((stock, index) => (
-        <StockResultRow key={index} stock={stock} onSelect={onSelect} />
+        <StockResultRow
+          key={index}
+          stock={stock}
+          description={describeStock(stock)}
+          statusLabel={stock.isActive ? undefined : t(`delisted.${stock.market}`)}
+          onSelect={onSelect}
+        />
       ))}
     </Column>
   );

@@ -1,53 +1,63 @@
 import type { ListedStock } from '@sanwen/core';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/Chip';
-import { Column } from '@/components/Stack';
-import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
-import { useStockDescription } from '@/hooks/useStockDescription';
-
-const ROW_LAYOUT = {
-  flexDirection: 'row',
-  alignItems: 'center',
-  gap: '$md',
-  minHeight: 56,
-  borderBottomWidth: 1,
-  borderColor: '$gridline',
-} as const;
+import { ListText } from '@/components/ListText';
+import { COLORS, PRESSED_OPACITY, RADII, SPACE } from '@/constants/tokens';
 
 interface StockResultRowProps {
   stock: ListedStock;
+  description: string;
+  statusLabel: string | undefined;
   onSelect(stock: ListedStock): void;
 }
 
-export function StockResultRow({ stock, onSelect }: StockResultRowProps): ReactElement {
-  const { t } = useTranslation();
-  const describeStock = useStockDescription();
+export function StockResultRow({
+  stock,
+  description,
+  statusLabel,
+  onSelect,
+}: StockResultRowProps): ReactElement {
   return (
-    <Touchable testID="search-result" onPress={() => onSelect(stock)} layout={ROW_LAYOUT}>
-      <Text
-        variant="control"
-        tabular
-        color="$accent"
-        minWidth={68}
-        paddingVertical={8}
-        textAlign="center"
-        borderRadius="$tile"
-        overflow="hidden"
-        backgroundColor="$accentTint"
-      >
+    <Pressable
+      testID="search-result"
+      role="button"
+      onPress={() => onSelect(stock)}
+      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+    >
+      <ListText variant="control" style={styles.code}>
         {stock.code}
-      </Text>
-      <Column flex={1}>
-        <Text variant="strong" numberOfLines={1}>
-          {stock.name}
-        </Text>
-        <Text variant="small" muted numberOfLines={1}>
-          {describeStock(stock)}
-        </Text>
-      </Column>
-      {!stock.isActive && <Chip label={t(`delisted.${stock.market}`)} tone="amber" />}
-    </Touchable>
+      </ListText>
+      <View style={styles.names}>
+        <ListText variant="strong">{stock.name}</ListText>
+        <ListText variant="small" style={styles.description}>
+          {description}
+        </ListText>
+      </View>
+      {statusLabel !== undefined && <Chip label={statusLabel} tone="amber" />}
+    </Pressable>
   );
 }
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    minHeight: 56,
+    borderBottomWidth: 1,
+    borderColor: COLORS.gridline,
+  },
+  pressed: { opacity: PRESSED_OPACITY },
+  code: {
+    minWidth: 68,
+    paddingVertical: SPACE.sm,
+    borderRadius: RADII.tile,
+    overflow: 'hidden',
+    textAlign: 'center',
+    color: COLORS.accent,
+    backgroundColor: COLORS.accentTint,
+  },
+  names: { flex: 1 },
+  description: { color: COLORS.muted },
+});

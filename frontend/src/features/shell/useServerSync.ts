@@ -5,6 +5,8 @@ import { useIsOffline } from '@/hooks/useIsOffline';
 import { useRuntime } from '@/services/runtime';
 
 const PROBE_INTERVAL_MS = 4000;
+/** Keeps the parsing of the stock list from delaying the first screen. */
+const STOCK_LIST_DELAY_MS = 600;
 const ACCOUNT_REFRESH_INTERVAL_MS = 10 * MINUTE_MS;
 
 /** While the app is in the foreground, keeps the connection state, account and stock list current. */
@@ -30,6 +32,11 @@ export function useServerSync(): void {
   useEffect(() => {
     if (!isAppActive) return;
     const { listStocks } = searchEndpoints;
-    void resources.getState().loadResource(listStocks, listStocks.path, 'firstView');
-  }, [resources, isAppActive]);
+    const { loadResource } = resources.getState();
+    const timer = setTimeout(
+      () => loadResource(listStocks, listStocks.path, 'firstView'),
+      STOCK_LIST_DELAY_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [resources, isAppActive, isOffline]);
 }
