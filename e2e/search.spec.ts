@@ -65,3 +65,13 @@ test('an opened match is a recent search after a restart', async ({ page }) => {
   await page.goto('/search');
   await expect(page.getByTestId('search-result').first()).toContainText('1101');
 });
+
+test('a double tap on a match opens one page', async ({ page }) => {
+  await page.getByRole('button', { name: /^2330/ }).evaluate((row: HTMLElement) => {
+    row.click();
+    row.click();
+  });
+  await expect(page.getByTestId('verdicts-card').first()).toBeAttached();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page.getByText('Recent searches')).toBeVisible();
+});

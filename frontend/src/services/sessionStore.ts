@@ -92,6 +92,7 @@ export function createSessionStore({
       const { getAccount } = accountEndpoints;
       const account = (await api.sendRequest(getAccount, getAccount.path, { token }))
         .data as Account;
+      await revokePendingSession().catch(() => undefined);
       const stored = await readStoredValue(ACCOUNT_KEY, storedAccountSchema);
       // Signing in again as the same user keeps that user's cache and pending edits.
       if (stored?.account.id !== account.id) await get().clearSession();
@@ -113,6 +114,7 @@ export function createSessionStore({
 
     async signOut() {
       const { token } = get();
+      set({ requestedStockCode: null });
       await get().clearSession();
       void tokenStore
         .writeToken(PENDING_REVOCATION_PREFIX + token)

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
 export function openStock(code: string): void {
-  router.push(`/stock/${code}`);
+  router.navigate(`/stock/${code}`);
 }
 
 /** Goes to Home when a deep link left nothing to go back to. */

@@ -1,9 +1,8 @@
 import { hash } from 'node:crypto';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import axios, { AxiosError } from 'axios';
 import { router } from 'expo-router';
-import { screen } from 'expo-router/testing-library';
 import { openAuthSessionAsync, type WebBrowserAuthSessionResult } from 'expo-web-browser';
 import { createMemoryTokenStore } from '../support/memoryTokenStore';
 import { renderApp } from './renderApp';
@@ -89,7 +88,7 @@ function dismissBrowser() {
 }
 
 async function expectSignedInOnHome() {
-  await waitFor(() => expect(screen).toHavePathname('/'));
+  await screen.findByRole('heading', { name: 'Market' });
   await waitFor(async () => expect(await tokenStore.readToken()).toBe('session-token'));
 }
 

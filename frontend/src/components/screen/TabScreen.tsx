@@ -30,7 +30,7 @@ export function TabFrame({ children }: { children: ReactNode }): ReactElement {
       <Touchable
         testID="open-search"
         accessibilityHint={t('open')}
-        onPress={() => router.push('/search')}
+        onPress={() => router.navigate('/search')}
         layout={{
           flex: 1,
           flexDirection: 'row',

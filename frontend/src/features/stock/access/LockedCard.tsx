@@ -82,7 +82,7 @@ export function LockedCard({
       <Button
         variant="secondary"
         label={t('locked.action')}
-        onPress={() => router.push('/plans')}
+        onPress={() => router.navigate('/plans')}
       />
     </Card>
   );

@@ -39,7 +39,7 @@ export function PaywallCard({ viewsResetAt }: { viewsResetAt: string }): ReactEl
           detail={t('paywall.pro')}
         />
       </Inset>
-      <Button label={t('common:actions.upgrade')} onPress={() => router.push('/plans')} />
+      <Button label={t('common:actions.upgrade')} onPress={() => router.navigate('/plans')} />
       <Text variant="small" muted textAlign="center">
         {t('paywall.reopening')}
       </Text>

@@ -13,7 +13,7 @@ export function SignInPrompt({ code }: { code: string }): ReactElement {
 
   function openSignIn(): void {
     setRequestedStockCode(code);
-    router.push('/sign-in');
+    router.navigate('/sign-in');
   }
 
   return (
