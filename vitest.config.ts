@@ -4,7 +4,7 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   resolve: { alias: { '@': fileURLToPath(new URL('frontend/src', import.meta.url)) } },
   test: {
-    include: ['{core,backend,dev}/test/**/*.test.ts', 'frontend/test/unit/**/*.test.ts'],
+    include: ['{core,backend,dev,bench}/test/**/*.test.ts', 'frontend/test/unit/**/*.test.ts'],
     globalSetup: 'backend/test/support/globalSetup.ts',
     testTimeout: 60_000,
     hookTimeout: 300_000,
