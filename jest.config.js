@@ -4,6 +4,7 @@ import path from 'node:path';
 const { resolve } = createRequire(new URL('frontend/package.json', import.meta.url));
 
 export default {
+  maxWorkers: 2,
   testTimeout: 120_000,
   projects: ['ios', 'android'].map((platform) => ({
     displayName: platform,

@@ -3,7 +3,7 @@ import { execFileSync } from 'node:child_process';
 import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
-const MAX_BUNDLE_BYTES = 7_000_000;
+const MAX_BUNDLE_BYTES = 6_500_000;
 const PLATFORMS = ['ios', 'android'] as const;
 const FRONTEND_DIRECTORY = path.resolve(import.meta.dirname, '../frontend');
 const EXPORT_DIRECTORY = path.join(FRONTEND_DIRECTORY, 'dist');
