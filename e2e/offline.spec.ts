@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { openStockPage, waitUntilCached } from './support/journeys';
+import { openStockPage, waitUntilCached } from './support/stockPage';
 
 test.beforeEach(({ signIn }) => signIn('pro'));
 

@@ -1,6 +1,6 @@
 import { SAMPLE_CODES } from '../dev/sampleMarket/profiles/scenarios';
 import { expect, test } from './support/fixtures';
-import { openStockPage } from './support/journeys';
+import { openStockPage } from './support/stockPage';
 
 test.describe('a Pro user', () => {
   test.beforeEach(({ signIn }) => signIn('pro'));
@@ -63,7 +63,7 @@ test.describe('a Pro user', () => {
     );
   });
 
-  test("opens a section's working", async ({ page }) => {
+  test("opens a section's calculation details", async ({ page }) => {
     await openStockPage(page, SAMPLE_CODES.expensive);
     await page.getByTestId('section-valuation').getByText('How this is worked out').click();
     await expect(page.getByText(/It was lower on [\d,]+ of [\d,]+ earlier days/)).toBeVisible();

@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { openStockPage } from './support/journeys';
+import { openStockPage } from './support/stockPage';
 
 test.describe('a free user who has opened three stocks', () => {
   test.beforeEach(async ({ page, signIn }) => {

@@ -12,7 +12,6 @@ export const viewLimitReplySchema = stockHeaderSchema.extend({
   viewsResetAt: z.iso.datetime(),
   error: z.object({ code: z.literal('view_limit_reached'), message: z.string() }),
 });
-export type ViewLimitReply = z.infer<typeof viewLimitReplySchema>;
 
 export const stockEndpoints = defineEndpoints({
   getSnapshot: {

@@ -106,7 +106,6 @@ export const yearlyReturnsSectionSchema = availableSectionSchema.extend({
   /** Ascending: the latest year and up to ten before it. */
   years: z.array(yearlyReturnSchema),
 });
-export type YearlyReturnsSection = z.infer<typeof yearlyReturnsSectionSchema>;
 
 const oscillatorZoneSchema = z.enum(['oversold', 'neutral', 'overbought']);
 export type OscillatorZone = z.infer<typeof oscillatorZoneSchema>;

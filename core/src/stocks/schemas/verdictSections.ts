@@ -134,4 +134,3 @@ export type HealthCheck = z.infer<typeof healthCheckSchema>;
 export const healthSectionSchema = availableSectionSchema.extend({
   checks: z.array(healthCheckSchema).length(HEALTH_CHECK_IDS.length),
 });
-export type HealthSection = z.infer<typeof healthSectionSchema>;

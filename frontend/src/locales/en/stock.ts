@@ -27,7 +27,7 @@ export const stock = {
     technicals: 'Technicals',
     peers: 'Peers',
   },
-  working: {
+  calculation: {
     title: 'How this is worked out',
     inputs: 'Inputs',
     rule: 'Rule',

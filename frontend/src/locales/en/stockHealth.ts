@@ -7,6 +7,7 @@ export const health = {
     limited_data:
       'Too few statements are on file for a verdict. Emerging companies file only twice a year.',
   },
+  checkRule: 'Rule: {{rule}}',
   statuses: { pass: 'pass', fail: 'fail', no_data: 'no data' },
   noDataDetail: 'A figure that this check needs isn’t on file, so it counts as failed.',
   notes: {

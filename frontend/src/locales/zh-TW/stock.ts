@@ -29,7 +29,7 @@ export const stock: Translations<typeof english> = {
     technicals: '技術指標',
     peers: '同業',
   },
-  working: {
+  calculation: {
     title: '計算方式',
     inputs: '使用的數字',
     rule: '判斷規則',

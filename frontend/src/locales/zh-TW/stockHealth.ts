@@ -8,6 +8,7 @@ export const health: Translations<typeof english> = {
     financial: '金融業不申報其中幾項數字，負債比也天生較高，因此不做評等。',
     limited_data: '財報資料不足，因此不做評等。興櫃公司每半年才申報一次。',
   },
+  checkRule: '標準：{{rule}}',
   statuses: { pass: '通過', fail: '未通過', no_data: '無資料' },
   noDataDetail: '缺少這項檢查所需的數字，視為未通過。',
   notes: {

@@ -19,8 +19,8 @@ const BUBBLES = [
   [272, 76, 9],
 ];
 
-/** Ornaments that hint at each chart's form. They carry no data. */
-const ORNAMENTS = {
+/** Decorative outlines of each chart. They carry no data. */
+const ILLUSTRATIONS = {
   technicals: (
     <G fill="none" strokeWidth={2.5}>
       <Path
@@ -48,7 +48,7 @@ export function LockedCard({
   id,
   title,
 }: {
-  id: keyof typeof ORNAMENTS;
+  id: keyof typeof ILLUSTRATIONS;
   title: string;
 }): ReactElement {
   const { t } = useTranslation('stock');
@@ -75,7 +75,7 @@ export function LockedCard({
           style={StyleSheet.absoluteFill}
           opacity={0.35}
         >
-          {ORNAMENTS[id]}
+          {ILLUSTRATIONS[id]}
         </Svg>
         <IconTile name="lock" tone="purple" size={44} />
       </Inset>

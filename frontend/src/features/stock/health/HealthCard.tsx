@@ -7,7 +7,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { MISSING_VALUE } from '@/utils/numberFormat';
 import type { SectionProps } from '../sectionTypes';
 import { VerdictSectionCard } from '../VerdictSectionCard';
-import { Working } from '../Working';
+import { CalculationDetails } from '../CalculationDetails';
 import { HealthCheckRow } from './HealthCheckRow';
 import { formatHealthPeriod } from './healthFormat';
 import { HealthScoreRing } from './HealthScoreRing';
@@ -42,7 +42,7 @@ export function HealthCard({ page, section, title }: SectionProps<'health'>): Re
           <HealthCheckRow key={check.id} check={check} />
         ))}
       </Column>
-      <Working
+      <CalculationDetails
         inputs={t('health.inputs')}
         rule={t('health.rule', HEALTH_VERDICT_MINIMUMS)}
         period={t('health.period', {

@@ -69,7 +69,9 @@ export function HealthCheckRow({ check }: { check: HealthCheck }): ReactElement 
           {value !== null && <ThresholdBar value={value} rule={rule} color={color} />}
           <Row gap="$sm" alignItems="flex-start">
             <Text variant="caption" muted flex={1}>
-              {note ? t(`health.notes.${note}`) : formatHealthRule(t, id)}
+              {note
+                ? t(`health.notes.${note}`)
+                : t('health.checkRule', { rule: formatHealthRule(t, id) })}
             </Text>
             <Text variant="caption" fontWeight="800" color={color}>
               {t(`health.statuses.${status}`)}

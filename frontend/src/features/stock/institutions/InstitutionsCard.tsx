@@ -16,7 +16,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { formatLots, formatPercent } from '@/utils/numberFormat';
 import type { SectionProps } from '../sectionTypes';
 import { VerdictSectionCard } from '../VerdictSectionCard';
-import { Working } from '../Working';
+import { CalculationDetails } from '../CalculationDetails';
 import { DailyFlowChart } from './DailyFlowChart';
 import { WindowBarsChart } from './WindowBarsChart';
 
@@ -90,7 +90,7 @@ export function InstitutionsCard({
         <Notice text={t('institutions.shareEvent')} />
       )}
       <InvestorDetail section={section} />
-      <Working
+      <CalculationDetails
         inputs={
           inst20
             ? t('institutions.inputs', {

@@ -9,7 +9,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useIndustryName } from '@/hooks/useIndustryName';
 import { Headline } from '../Headline';
 import type { SectionProps } from '../sectionTypes';
-import { Working } from '../Working';
+import { CalculationDetails } from '../CalculationDetails';
 import { PeerDetail } from './PeerDetail';
 import { PeersChart } from './PeersChart';
 import { hasOutliers, isPlottable, MAXIMUM_AREA_RATIO } from './peersGeometry';
@@ -71,7 +71,7 @@ export function PeersCard({ page, section, title }: SectionProps<'peers'>): Reac
         </>
       )}
       <PeersTable {...selection} />
-      <Working
+      <CalculationDetails
         inputs={t('peers.inputs')}
         rule={t('peers.rule', {
           ...figures,

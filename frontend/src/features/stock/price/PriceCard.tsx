@@ -14,7 +14,7 @@ import { Headline } from '../Headline';
 import { addJumpMark, JumpNotice } from '../JumpNotice';
 import type { SectionProps } from '../sectionTypes';
 import { usePriceTerms } from '../usePriceTerms';
-import { Working } from '../Working';
+import { CalculationDetails } from '../CalculationDetails';
 import { PriceChart } from './PriceChart';
 import { MarkLegend } from './PriceMarks';
 
@@ -92,7 +92,7 @@ export function PriceCard({ page, section, title }: SectionProps<'price'>): Reac
       />
       {marks.length > 0 && <MarkLegend marks={marks} />}
       {spansUnexplainedJump && <JumpNotice scope="all" />}
-      <Working
+      <CalculationDetails
         inputs={t('price.inputs', figures)}
         rule={t('price.rule', figures)}
         period={figures.period}

@@ -13,7 +13,7 @@ import { Headline } from '../Headline';
 import { JumpNotice } from '../JumpNotice';
 import type { SectionProps } from '../sectionTypes';
 import { usePriceTerms } from '../usePriceTerms';
-import { Working } from '../Working';
+import { CalculationDetails } from '../CalculationDetails';
 import { compareWithAverages, compareWithBands } from './closeComparison';
 import { LevelRow } from './LevelRow';
 import { listPriceMapRows } from './priceMapGeometry';
@@ -95,7 +95,7 @@ export function PriceMapCard({ page, section, title }: SectionProps<'priceMap'>)
         <Notice text={t('tooFewDays', { names: missingNames.join(t('listSeparator')) })} />
       )}
       {levels.some((level) => level.spansUnexplainedJump) && <JumpNotice scope="marked" />}
-      <Working
+      <CalculationDetails
         inputs={t('priceMap.inputs', figures)}
         rule={t('priceMap.rule', { priceNoun, ...BOLLINGER_BANDS })}
         period={t('priceMap.period', { date: formatDate(lastDate) })}

@@ -8,7 +8,7 @@ import { getDirectionTone } from '@/constants/tones';
 import { useFormat } from '@/hooks/useFormat';
 import { Headline } from '../Headline';
 import type { SectionProps } from '../sectionTypes';
-import { Working } from '../Working';
+import { CalculationDetails } from '../CalculationDetails';
 import { RevenueChart } from './RevenueChart';
 
 const GROWTH_FORMAT = { digits: 1, signed: true };
@@ -64,7 +64,7 @@ export function RevenueCard({ section, title }: SectionProps<'revenue'>): ReactE
         <ComparisonTile label={t('revenue.yearToDate')} comparison={yearToDate} />
         <ComparisonTile label={t('revenue.januaryFebruary')} comparison={januaryFebruary} />
       </TileGrid>
-      <Working
+      <CalculationDetails
         inputs={t('revenue.inputs', {
           month,
           current: formatNumber(currentTwd),

@@ -7,7 +7,7 @@ import { Divider } from '@/components/Stack';
 import { JumpNotice } from '../JumpNotice';
 import type { SectionProps } from '../sectionTypes';
 import { usePriceTerms } from '../usePriceTerms';
-import { Working } from '../Working';
+import { CalculationDetails } from '../CalculationDetails';
 import { MacdPanel } from './MacdPanel';
 import { OscillatorPanel } from './OscillatorPanel';
 
@@ -50,7 +50,7 @@ export function TechnicalsCard({ page, section, title }: SectionProps<'technical
         <Notice text={t('tooFewDays', { names: 'MACD' })} />
       )}
       {section.spansUnexplainedJump && <JumpNotice scope="all" />}
-      <Working
+      <CalculationDetails
         inputs={t('technicals.inputs', { priceNoun })}
         rule={rules.join('\n')}
         period={t('technicals.period', { period: formatPeriod(dates[0] ?? lastDate) })}

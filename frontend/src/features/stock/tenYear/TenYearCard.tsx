@@ -8,7 +8,7 @@ import { Headline } from '../Headline';
 import { addJumpMark, JumpNotice } from '../JumpNotice';
 import type { SectionProps } from '../sectionTypes';
 import { usePriceTerms } from '../usePriceTerms';
-import { Working } from '../Working';
+import { CalculationDetails } from '../CalculationDetails';
 import { TenYearChart } from './TenYearChart';
 
 export function TenYearCard({ page, section, title }: SectionProps<'tenYear'>): ReactElement {
@@ -69,7 +69,7 @@ export function TenYearCard({ page, section, title }: SectionProps<'tenYear'>): 
         />
       </TileGrid>
       {section.spansUnexplainedJump && <JumpNotice scope="all" />}
-      <Working
+      <CalculationDetails
         inputs={t('tenYear.inputs', figures)}
         rule={t('tenYear.rule', figures)}
         period={t('tenYear.period', {

@@ -15,7 +15,7 @@ import { Headline } from '../Headline';
 import { formatPe, formatPercentile } from '../overview/evidence';
 import type { SectionProps } from '../sectionTypes';
 import { VerdictSectionCard } from '../VerdictSectionCard';
-import { Working } from '../Working';
+import { CalculationDetails } from '../CalculationDetails';
 import { PeHistoryChart } from './PeHistoryChart';
 
 const { cheap, expensive } = VALUATION_PERCENTILES;
@@ -104,7 +104,7 @@ export function ValuationCard({ page, section, title }: SectionProps<'valuation'
       )}
       {section.bands && <PeHistoryChart section={section} bands={section.bands} />}
       {section.bands && <ValuationTiles section={section} />}
-      <Working
+      <CalculationDetails
         inputs={
           hasPercentile
             ? t('valuation.inputs', {

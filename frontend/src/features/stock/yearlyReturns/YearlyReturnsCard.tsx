@@ -11,7 +11,7 @@ import { Headline } from '../Headline';
 import { addJumpMark } from '../JumpNotice';
 import type { SectionProps } from '../sectionTypes';
 import { usePriceTerms } from '../usePriceTerms';
-import { Working } from '../Working';
+import { CalculationDetails } from '../CalculationDetails';
 import { YearlyNotices } from './YearlyNotices';
 import { YearlyTable } from './YearlyTable';
 
@@ -59,7 +59,7 @@ export function YearlyReturnsCard({
         ]}
       />
       <YearlyNotices years={years} />
-      <Working
+      <CalculationDetails
         inputs={t('yearlyReturns.inputs', figures)}
         rule={t('yearlyReturns.rule', figures)}
         period={t('period', { start: section.years[0]?.year, end: formatDate(lastDate) })}
