@@ -62,3 +62,12 @@ test('cached paid sections lock after 24 hours without an entitlement check', as
   await page.reload();
   await expect(page.getByTestId('locked-card')).toHaveCount(2);
 });
+
+test("a free user is offered no upgrade for a fund's peers, which do not exist", async ({
+  page,
+  signIn,
+}) => {
+  await signIn('free');
+  await openStockPage(page, '0050');
+  await expect(page.getByTestId('section-peers')).toContainText('A fund has no company figures');
+});

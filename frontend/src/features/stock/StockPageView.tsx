@@ -13,6 +13,7 @@ import type { Resource } from '@/hooks/useResource';
 import { DisclaimerFooter } from './DisclaimerFooter';
 import { Quote } from './overview/Quote';
 import { VerdictsCard } from './overview/VerdictsCard';
+import { findSection } from './sectionState';
 import { SECTION_IDS } from './sectionTypes';
 import { StockSection } from './StockSection';
 import { useSectionScroll } from './useSectionScroll';
@@ -34,10 +35,12 @@ export function StockPageView({
   const { mountedIds, activeId, scrollToSection, recordHeight, handleScroll } =
     useSectionScroll(scrollView);
   const viewsLeft = resource.headers?.[VIEWS_LEFT_HEADER.toLowerCase()];
-  const pills = SECTION_IDS.filter((id) => page[id]?.isAvailable !== false).map((id) => ({
-    value: id,
-    label: t(`pills.${id}`),
-  }));
+  const pills = SECTION_IDS.filter((id) => findSection(page, id)?.isAvailable !== false).map(
+    (id) => ({
+      value: id,
+      label: t(`pills.${id}`),
+    }),
+  );
 
   return (
     <ScrollView

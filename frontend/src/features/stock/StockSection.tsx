@@ -10,6 +10,7 @@ import { PeersCard } from './peers/PeersCard';
 import { PriceCard } from './price/PriceCard';
 import { PriceMapCard } from './priceMap/PriceMapCard';
 import { RevenueCard } from './revenue/RevenueCard';
+import { findSection } from './sectionState';
 import type { SectionId, SectionProps } from './sectionTypes';
 import { TechnicalsCard } from './technicals/TechnicalsCard';
 import { TenYearCard } from './tenYear/TenYearCard';
@@ -34,9 +35,10 @@ export function StockSection({ id, page }: { id: SectionId; page: StockPage }): 
   // A cached page may hold paid sections from an earlier tier, so the current tier decides too.
   const hasPaidSections = useSession(({ tier }) => TIER_FEATURES[tier].hasPaidSections);
   const title = t(`titles.${id}`);
-  const section = page[id];
+  const section = findSection(page, id);
+  const isLocked = !section || (section.isAvailable && !hasPaidSections);
 
-  if ((id === 'technicals' || id === 'peers') && !(section && hasPaidSections))
+  if ((id === 'technicals' || id === 'peers') && isLocked)
     return <LockedCard id={id} title={title} />;
   if (!section?.isAvailable)
     return (
