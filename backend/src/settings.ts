@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { accountSettingsSchema } from './accounts/options';
+import { omitEmptyVariables } from './environment';
 import { ingestSettingsSchema } from './ingest/options';
 import { planSettingsSchema } from './plans/options';
 
@@ -32,10 +33,9 @@ const settingsSchema = z.object({
 
 export type Settings = z.output<typeof settingsSchema>;
 
-/** An empty variable counts as unset. Throws one error that names every invalid variable. */
+/** Throws one error that names every invalid variable. */
 export function parseSettings(environment: NodeJS.ProcessEnv): Settings {
-  const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
-  const result = settingsSchema.safeParse(variables, {
+  const result = settingsSchema.safeParse(omitEmptyVariables(environment), {
     error: (issue) => (issue.input === undefined ? 'Required' : undefined),
   });
   if (result.success) return result.data;

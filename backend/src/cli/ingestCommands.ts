@@ -1,6 +1,7 @@
 import { pipeline } from 'node:stream/promises';
 import { backfillRequestSchema, ingestRequestSchema, type IngestRunSummary } from '@sanwen/core';
 import type { Command } from 'commander';
+import { omitEmptyVariables } from '../environment';
 import { parseInput } from '../http/endpointRouter';
 import { runBackfill } from '../ingest/backfill';
 import { runIngest } from '../ingest/nightly';
@@ -21,7 +22,7 @@ import { createShutdownSignal } from './shutdownSignal';
 async function runAndReport(
   startRun: (services: IngestServices) => Promise<IngestRunSummary>,
 ): Promise<void> {
-  const setVariables = Object.fromEntries(Object.entries(process.env).filter(([, value]) => value));
+  const setVariables = omitEmptyVariables(process.env);
   const ingest = createIngestOptions(parseInput(ingestSettingsSchema, setVariables, 'environment'));
   await runWithDatabase(async (pool) => {
     const run = await runWithProgress((onProgress) =>
