@@ -55,6 +55,15 @@ test.describe('a Pro user', () => {
     await expect(page.getByRole('tab', { name: 'Price Map', selected: true })).toBeInViewport();
   });
 
+  test('sees the last pill stay selected when the page ends on an absent section', async ({
+    page,
+  }) => {
+    await openStockPage(page, SAMPLE_CODES.etf);
+    await expect(page.getByTestId('section-peers')).toBeVisible();
+    await page.getByTestId('section-peers').evaluate((section) => section.scrollIntoView());
+    await expect(page.getByRole('tab', { name: 'Technicals', selected: true })).toBeInViewport();
+  });
+
   test('opens a health check to see its last eight periods', async ({ page }) => {
     await openStockPage(page, SAMPLE_CODES.expensive);
     await page.getByRole('button', { name: /^Debt ratio/ }).click();

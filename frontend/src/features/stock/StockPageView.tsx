@@ -14,7 +14,7 @@ import { DisclaimerFooter } from './DisclaimerFooter';
 import { Quote } from './overview/Quote';
 import { VerdictsCard } from './overview/VerdictsCard';
 import { findSection } from './sectionState';
-import { SECTION_IDS } from './sectionTypes';
+import { SECTION_IDS, type SectionId } from './sectionTypes';
 import { StockSection } from './StockSection';
 import { useSectionScroll } from './useSectionScroll';
 
@@ -41,6 +41,9 @@ export function StockPageView({
       label: t(`pills.${id}`),
     }),
   );
+  // A section that does not apply has no pill, so the preceding pill stays selected.
+  const reachedIds: SectionId[] = SECTION_IDS.slice(0, SECTION_IDS.indexOf(activeId) + 1);
+  const activePill = pills.filter((pill) => reachedIds.includes(pill.value)).at(-1) ?? pills[0];
 
   return (
     <ScrollView
@@ -68,7 +71,7 @@ export function StockPageView({
         <PillBar
           label={t('sectionsLabel')}
           options={pills}
-          value={activeId}
+          value={activePill?.value ?? activeId}
           onChange={scrollToSection}
           inset={gutter}
         />
