@@ -85,3 +85,8 @@ test('a P/E spike is drawn at twice the 80th percentile', () => {
   const series = { dayDeltas: [20_000, 1, 1], values: [15, 4000, 18] };
   expect(buildPeChartModel({ series, gaps: [], pe: 18 }, 20).plottedValues).toEqual([15, 40, 18]);
 });
+
+test('a negative figure has a bar that ends at the zero mark', () => {
+  const { bar, zero } = layOutThresholdBar(-3.1, HEALTH_CHECK_RULES.roe);
+  expect(bar.left + bar.width).toBeCloseTo(zero);
+});

@@ -11,7 +11,7 @@ interface ThresholdBarProps {
 }
 
 export function ThresholdBar({ value, rule, color }: ThresholdBarProps): ReactElement {
-  const { bar, thresholds } = layOutThresholdBar(value, rule);
+  const { bar, zero, thresholds } = layOutThresholdBar(value, rule);
   return (
     <View style={styles.track}>
       <View
@@ -20,6 +20,7 @@ export function ThresholdBar({ value, rule, color }: ThresholdBarProps): ReactEl
           { left: `${bar.left}%`, width: `${bar.width}%`, backgroundColor: color },
         ]}
       />
+      {value < 0 && <View style={[styles.threshold, styles.zero, { left: `${zero}%` }]} />}
       {thresholds.map((left) => (
         <View key={left} style={[styles.threshold, { left: `${left}%` }]} />
       ))}
@@ -41,4 +42,5 @@ const styles = StyleSheet.create({
     borderColor: COLORS.card,
     backgroundColor: COLORS.text,
   },
+  zero: { backgroundColor: COLORS.dim },
 });

@@ -4,6 +4,7 @@ import { scaleLinear } from 'd3-scale';
 /** Percentages of the track's width. */
 export interface ThresholdBarGeometry {
   bar: { left: number; width: number };
+  zero: number;
   thresholds: number[];
 }
 
@@ -20,6 +21,7 @@ export function layOutThresholdBar(value: number, rule: HealthCheckRule): Thresh
   const scale = scaleLinear([lowerBound, extent], [0, 100]).clamp(true);
   return {
     bar: { left: scale(Math.min(0, value)), width: Math.abs(scale(value) - scale(0)) },
+    zero: scale(0),
     thresholds: listThresholds(rule).map((threshold) => scale(threshold)),
   };
 }
